@@ -1,0 +1,7 @@
+export interface DeviceLocale {
+  languageTag: string;
+  regionCode: string | null;
+  currencyCode: string | null;
+  decimalSeparator: string;
+  groupingSeparator: string;
+}
