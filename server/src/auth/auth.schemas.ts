@@ -1,15 +1,9 @@
 import { z } from 'zod';
 
-const emailSchema = z
-  .string()
-  .trim()
-  .toLowerCase()
-  .max(254)
-  .check(z.email())
-  .meta({
-    description: 'Trimmed and compared without regard to case.',
-    example: 'name@example.com',
-  });
+const emailSchema = z.string().trim().toLowerCase().max(254).check(z.email()).meta({
+  description: 'Trimmed and compared without regard to case.',
+  example: 'name@example.com',
+});
 
 export const codeRequestSchema = z.object({ email: emailSchema }).meta({ id: 'CodeRequest' });
 

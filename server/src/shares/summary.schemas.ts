@@ -16,12 +16,9 @@ const roomSummarySchema = z
     label: labelSchema,
     spaceTypeName: createTextSchema('Kitchen').nullable(),
     dimensions: createTextSchema('14 ft 6 in × 11 ft'),
-    sideLengths: z
-      .array(createTextSchema('A 20 ft'))
-      .max(MAX_VERTEX_COUNT)
-      .meta({
-        description: 'Name and length of each side, in outline order. Empty for rectangles.',
-      }),
+    sideLengths: z.array(createTextSchema('A 20 ft')).max(MAX_VERTEX_COUNT).meta({
+      description: 'Name and length of each side, in outline order. Empty for rectangles.',
+    }),
     netArea: createTextSchema('159.50'),
     grossArea: createTextSchema('181.09'),
     basisArea: createTextSchema('159.50'),
