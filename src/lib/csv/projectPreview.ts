@@ -1,0 +1,122 @@
+import {
+  calculateProjectEstimate,
+  calculateRoomEstimate,
+  combineEstimates,
+  type Estimate,
+} from '@/lib/estimate/estimate';
+import { createProjectContents, type RoomFields } from '@/lib/projects/projectFactory';
+import type { ProjectContents, ProjectFields } from '@/types/project.types';
+import type { DecimalString, Unit } from '@/types/value.types';
+
+import type { ImportContext, ProjectPreview } from './csvImport.types';
+import { findPriceUnitOptions, findProjectAssumptions } from './projectAssumptions';
+import type { RowGroup } from './rowGroups';
+import type { ParsedRow } from './rowParser';
+import { scaleProgress, type SlicedTask } from './slicedTask';
+
+/** The share of a project's progress that precedes its estimate. */
+const ESTIMATE_START_FRACTION = 0.1;
+
+interface BuildContext extends ImportContext {
+  allocateName: (name: string) => string;
+  resolveSpaceTypeId: (name: string) => string;
+}
+
+function resolveProjectFields(group: RowGroup, context: BuildContext): ProjectFields {
+  const { firstValues, currencies = [] } = group;
+  const { defaultCurrency, defaultUnit } = context;
+  const displayUnit = firstValues.displayUnit ?? firstValues.unit ?? defaultUnit;
+  const fileCurrency = currencies.includes(defaultCurrency) ? defaultCurrency : currencies[0];
+  return {
+    name: context.allocateName(group.name),
+    displayUnit,
+    currency: fileCurrency ?? defaultCurrency,
+    pricePerUnit: (firstValues.projectPrice ?? firstValues.price)?.amount ?? '0',
+    priceUnit: displayUnit,
+    bufferPct: firstValues.projectBuffer ?? firstValues.buffer ?? '0',
+    areaBasis: firstValues.areaBasis ?? 'net',
+    loadFactorPct: firstValues.loadFactor ?? '0',
+  };
+}
+
+/** A value that differs from the project's was edited in the file, whatever its flag says. */
+function resolveOverride(
+  value: DecimalString | undefined,
+  projectValue: DecimalString,
+  isFlagged: boolean,
+): DecimalString | null {
+  return value !== undefined && (isFlagged || value !== projectValue) ? value : null;
+}
+
+function resolveRoomFields(
+  row: ParsedRow,
+  { displayUnit, pricePerUnit, bufferPct }: ProjectFields,
+  { resolveSpaceTypeId }: BuildContext,
+): RoomFields | undefined {
+  if (!row.room) return undefined;
+  const { shape, label, spaceTypeName, walls } = row.room;
+  const priceOverride = resolveOverride(row.price?.amount, pricePerUnit, row.hasPriceOverride);
+  return {
+    ...shape,
+    label,
+    spaceTypeId: spaceTypeName ? resolveSpaceTypeId(spaceTypeName) : null,
+    inputUnit: row.unit ?? displayUnit,
+    walls,
+    typedSideIndexes: [],
+    priceOverride,
+    priceOverrideUnit: priceOverride === null ? null : displayUnit,
+    bufferOverride: resolveOverride(row.buffer, bufferPct, row.hasBufferOverride),
+  };
+}
+
+function* estimateProject({ project, rooms }: ProjectContents): SlicedTask<Estimate> {
+  let estimate = calculateProjectEstimate(project, []);
+  for (const [roomIndex, room] of rooms.entries()) {
+    yield roomIndex / rooms.length;
+    estimate = combineEstimates(estimate, 'plus', calculateRoomEstimate(project, room));
+  }
+  return estimate;
+}
+
+export function* buildProjectPreview(
+  group: RowGroup,
+  context: BuildContext,
+): SlicedTask<ProjectPreview> {
+  const fields = resolveProjectFields(group, context);
+  const roomFields: RoomFields[] = [];
+  // Each id is a native call, so the rooms' ids are generated here, where the task can yield.
+  const uuids: string[] = [];
+  for (const [rowIndex, row] of group.rows.entries()) {
+    yield (rowIndex / group.rows.length) * ESTIMATE_START_FRACTION;
+    const room = resolveRoomFields(row, fields, context);
+    if (!room) continue;
+    roomFields.push(room);
+    uuids.push(context.createUuid());
+  }
+  const takeUuid = () => uuids.pop() ?? context.createUuid();
+  const contents = createProjectContents(fields, roomFields, takeUuid);
+  return {
+    ...contents,
+    estimate: yield* scaleProgress(estimateProject(contents), ESTIMATE_START_FRACTION, 1),
+    assumptions: findProjectAssumptions(group, fields),
+    priceUnitOptions: findPriceUnitOptions(group),
+  };
+}
+
+/** Reads the same prices per square `unit`, which also becomes the display unit. */
+export function* changePriceUnit(preview: ProjectPreview, unit: Unit): SlicedTask<ProjectPreview> {
+  const contents = {
+    project: { ...preview.project, displayUnit: unit, priceUnit: unit },
+    rooms: preview.rooms.map((room) =>
+      room.priceOverride === null ? room : { ...room, priceOverrideUnit: unit },
+    ),
+  };
+  return {
+    ...preview,
+    ...contents,
+    estimate: yield* estimateProject(contents),
+    assumptions: preview.assumptions.filter(
+      ({ code }) => code !== 'unitFromRow' && code !== 'defaultUnit',
+    ),
+  };
+}
