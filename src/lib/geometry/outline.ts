@@ -72,6 +72,10 @@ export function calculateEdgeLength(edge: Edge): number {
   return calculateDistance(edge.start, edge.end);
 }
 
+export function calculateMidpoint({ start, end }: Edge): Vertex {
+  return { xMm: (start.xMm + end.xMm) / 2, yMm: (start.yMm + end.yMm) / 2 };
+}
+
 export function calculatePerimeter(vertices: readonly Vertex[]): number {
   return getEdges(vertices).reduce((totalMm, edge) => totalMm + calculateEdgeLength(edge), 0);
 }
@@ -89,7 +93,7 @@ export function translateVertex(vertex: Vertex, direction: Direction, distanceMm
   return { xMm: vertex.xMm + direction.x * distanceMm, yMm: vertex.yMm + direction.y * distanceMm };
 }
 
-export function findNearestEdgePoint(edge: Edge, point: Vertex): Vertex {
+function findNearestEdgePoint(edge: Edge, point: Vertex): Vertex {
   const { start } = edge;
   const direction = calculateEdgeDirection(edge);
   const projectionMm =

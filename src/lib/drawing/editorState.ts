@@ -1,0 +1,73 @@
+import type { Drawing } from '@/types/drawing.types';
+import type { LengthInput } from '@/types/input.types';
+import type { Vertex } from '@/types/room.types';
+import type { Unit } from '@/types/value.types';
+
+import { createHistory, pushHistory, type History } from './history';
+import type { ScreenPoint, Size, Viewport } from './viewport';
+
+/** A finger on the selected vertex. Releasing a hold deletes it, and releasing a drag moves it. */
+export type VertexGesture =
+  { kind: 'hold' } | { kind: 'drag'; touchStart: ScreenPoint; preview: Drawing };
+
+export interface LengthEntry {
+  sideIndex: number;
+  /** Null until the user types. */
+  typedInput: LengthInput | null;
+}
+
+export interface EditorState {
+  unit: Unit;
+  history: History<Drawing>;
+  /** Null until the canvas is measured. */
+  canvasSize: Size | null;
+  viewport: Viewport;
+  /** What the viewport follows when the canvas or the drawing changes. Null holds it still. */
+  viewTarget: 'outline' | 'editedSide' | null;
+  isSnapEnabled: boolean;
+  selectedVertexIndex: number | null;
+  gesture: VertexGesture | null;
+  lengthEntry: LengthEntry | null;
+}
+
+export type EditorTransition = (state: EditorState) => EditorState;
+
+export function createEditorState(drawing: Drawing, unit: Unit): EditorState {
+  return {
+    unit,
+    history: createHistory(drawing),
+    canvasSize: null,
+    viewport: { pixelsPerMm: 1, origin: { xPx: 0, yPx: 0 } },
+    viewTarget: 'outline',
+    isSnapEnabled: true,
+    selectedVertexIndex: null,
+    gesture: null,
+    lengthEntry: null,
+  };
+}
+
+/** The drawing on screen. During a drag it is ahead of the history. */
+export function getVisibleDrawing({ gesture, history }: EditorState): Drawing {
+  return gesture?.kind === 'drag' ? gesture.preview : history.present;
+}
+
+export function getSelectedVertex({
+  history,
+  selectedVertexIndex,
+}: EditorState): Vertex | undefined {
+  return selectedVertexIndex === null ? undefined : history.present.vertices[selectedVertexIndex];
+}
+
+/** Records `drawing` as one undo step. */
+export function commitDrawing(
+  state: EditorState,
+  drawing: Drawing,
+  selectedVertexIndex: number | null = null,
+): EditorState {
+  return {
+    ...state,
+    history: pushHistory(state.history, drawing),
+    selectedVertexIndex,
+    gesture: null,
+  };
+}
