@@ -19,6 +19,11 @@ export default defineConfig(
     },
   },
   {
+    // Vitest reads a fixture's dependencies from its destructuring pattern, even an empty one.
+    files: ['test/support/fixtures.ts'],
+    rules: { 'no-empty-pattern': ['error', { allowObjectPatternsAsParameters: true }] },
+  },
+  {
     files: ['src/**/*.ts'],
     rules: {
       'no-console': 'error',

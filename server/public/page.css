@@ -91,6 +91,12 @@ summary:active {
   white-space: nowrap;
 }
 
+@media screen and (max-width: 36rem) {
+  h1.is-long {
+    font-size: 1.25rem;
+  }
+}
+
 @media screen and (min-width: 56rem) {
   body {
     padding-block: 48px;

@@ -1,7 +1,7 @@
 .plan {
-  width: 64px;
-  height: 64px;
-  padding: 7px;
+  width: var(--plan-size);
+  height: var(--plan-size);
+  padding: 6px;
   overflow: visible;
   border-radius: 14px;
 }
@@ -27,8 +27,7 @@
 }
 
 .rooms-empty .plan {
-  width: 96px;
-  height: 96px;
+  --plan-size: 96px;
   padding: 16px;
 }
 
@@ -50,7 +49,7 @@
   align-items: center;
   gap: 8px;
   min-height: 44px;
-  margin: -12px 0 -10px 68px;
+  margin: -12px 0 -10px calc(var(--plan-size) + 4px);
   padding-inline: 8px;
   border-radius: 14px;
   outline-offset: -6px;
@@ -119,7 +118,7 @@
 
 @media print, (min-width: 56rem) {
   .sides-content {
-    padding-left: 76px;
+    padding-left: calc(var(--plan-size) + 12px);
   }
 }
 

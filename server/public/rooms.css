@@ -1,4 +1,5 @@
 .rooms {
+  --plan-size: min(64px, 16.25vw);
   margin-top: 12px;
   border: 1px solid var(--border);
   border-radius: 20px;
@@ -97,10 +98,15 @@
 /* With enough width, the terms of each formula line up as the columns of a table. */
 @media print, (min-width: 56rem) {
   .rooms {
-    --figure-columns: 8rem 5rem 11rem;
+    --figure-columns: 14rem;
   }
 
-  .rooms.has-prices {
+  .rooms.has-prices,
+  .rooms.has-waste {
+    --figure-columns: 10rem 7rem 11rem;
+  }
+
+  .rooms.has-prices.has-waste {
     --figure-columns: 7rem 4rem 8rem 7rem 9rem;
   }
 

@@ -3,6 +3,7 @@ import type { AddressInfo } from 'node:net';
 import closeWithGrace from 'close-with-grace';
 import { createApp, type AppDependencies } from './app.js';
 import { createDataSource } from './database/dataSource.js';
+import { createHttpServer } from './http/httpServer.js';
 
 const SHUTDOWN_TIMEOUT_MS = 20_000;
 
@@ -17,7 +18,8 @@ export interface RunningServer {
 export async function startServer(dependencies: ServerDependencies): Promise<RunningServer> {
   const { config, logger } = dependencies;
   const dataSource = await createDataSource(config.DATABASE_URL, logger).initialize();
-  const httpServer = createApp({ ...dependencies, dataSource }).listen(config.PORT);
+  const app = createApp({ ...dependencies, dataSource });
+  const httpServer = createHttpServer(app).listen(config.PORT);
   await once(httpServer, 'listening');
 
   const { port } = httpServer.address() as AddressInfo;

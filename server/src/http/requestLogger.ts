@@ -3,27 +3,20 @@ import type { Logger } from 'pino';
 import { pinoHttp } from 'pino-http';
 import { serializeError } from '../logger.js';
 
-/** Describes a request by its route pattern: URLs hold share ids and headers hold tokens. */
-function describeRequest(request: Request, logEntry: object): object {
-  const route = request.route as IRoute | undefined;
-  return { method: request.method, route: route?.path, ...logEntry };
-}
-
+/** Logs each request by its route pattern, because URLs hold share ids and headers hold tokens. */
 export function createRequestLogger(logger: Logger): RequestHandler {
   return pinoHttp<Request, Response>({
     logger,
-    quietReqLogger: true,
-    quietResLogger: true,
     wrapSerializers: false,
     serializers: {
-      req: () => undefined,
-      res: ({ statusCode }: Response) => ({ statusCode }),
+      req: ({ method }: Request) => ({ method }),
+      // The request is serialized before routing, so the route is read from the response.
+      res: ({ req, statusCode }: Response) => ({
+        route: (req.route as IRoute | undefined)?.path,
+        statusCode,
+      }),
       err: serializeError,
     },
     customLogLevel: (_request, response) => (response.statusCode >= 500 ? 'error' : 'info'),
-    customSuccessObject: (request, _response, logEntry: object) =>
-      describeRequest(request, logEntry),
-    customErrorObject: (request, _response, _error, logEntry: object) =>
-      describeRequest(request, logEntry),
   });
 }

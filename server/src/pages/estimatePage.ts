@@ -4,6 +4,7 @@ import type { ShareSummary } from '../shares/summary.schemas.js';
 import { templates } from '../templates.js';
 import { layOutSideMarkers, parseSideLength } from './sideMarkers.js';
 
+const LONG_TITLE_LENGTH = 30;
 const LONG_HEADLINE_LENGTH = 13;
 const LONG_AREA_LENGTH = 9;
 const BAR_GAP_PCT = 1;
@@ -19,6 +20,12 @@ function createHeadline({ cost, quantity, areaUnit, basisLabel, wasteFraction }:
   if (cost !== null) return { label: 'Estimated cost', figure: cost, unit: null };
   const label = wasteFraction > 0 ? 'Area with buffer' : `${basisLabel} area`;
   return { label, figure: quantity, unit: areaUnit };
+}
+
+function createTotalsNotes({ otherBases, areaUnit, wasteFraction, wasteCost }: ShareSummary) {
+  const notes = otherBases.map(({ label, area }) => `${label} ${area} ${areaUnit}`);
+  if (wasteFraction > 0 && wasteCost !== null) notes.push(`Includes ${wasteCost} waste`);
+  return notes;
 }
 
 /** Returns the bar's segments, positioned in percent of its width. Each stays wide enough to see. */
@@ -52,10 +59,12 @@ export function renderEstimatePage(
     appUrl: `floorsum://s/${shareId}`,
     summary,
     headline,
+    hasLongTitle: project.name.length >= LONG_TITLE_LENGTH,
     hasLongHeadline: headline.figure.length >= LONG_HEADLINE_LENGTH,
     hasLongAreas: summary.quantity.length >= LONG_AREA_LENGTH,
     hasWaste: summary.wasteFraction > 0,
     hasPrices: summary.cost !== null,
+    totalsNotes: createTotalsNotes(summary),
     barSegments: layOutBarSegments(summary.wasteFraction),
     basisDescription: BASIS_DESCRIPTIONS[project.areaBasis],
     rooms: summary.rooms.map((room) => ({

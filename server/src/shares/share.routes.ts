@@ -61,16 +61,20 @@ export function createShareRouter(dependencies: ShareRouterDependencies): Router
     response.status(201).json(createShareLink(publicUrl, shareId));
   });
 
-  router.put('/shares/:id', ...uploadMiddleware, async (request: ShareIdRequest, response) => {
-    const { payload } = validateBody(shareRequestSchema, request);
-    await shares.updateShare(request.params.id, response.locals.session.accountId, payload);
-    response.json(createShareLink(publicUrl, request.params.id));
-  });
+  router.put(
+    '/shares/:id',
+    ...uploadMiddleware,
+    async (request: ShareIdRequest, response: AuthenticatedResponse) => {
+      const { payload } = validateBody(shareRequestSchema, request);
+      await shares.updateShare(request.params.id, response.locals.session.accountId, payload);
+      response.json(createShareLink(publicUrl, request.params.id));
+    },
+  );
 
   router.delete(
     '/shares/:id',
     requireSession(sessions),
-    async (request: ShareIdRequest, response) => {
+    async (request: ShareIdRequest, response: AuthenticatedResponse) => {
       await shares.revokeShare(request.params.id, response.locals.session.accountId);
       response.status(204).end();
     },

@@ -2,14 +2,6 @@ import { z } from 'zod';
 import { projectSchema, roomSchema, spaceTypeSchema } from './project.schemas.js';
 import { summarySchema } from './summary.schemas.js';
 
-// Unknown keys can hold any JSON, and JSON.stringify overflows the stack on very deep values.
-const MAX_NESTING_DEPTH = 32;
-
-function isWithinDepth(value: unknown, maxDepth: number): boolean {
-  if (typeof value !== 'object' || value === null) return true;
-  return maxDepth > 0 && Object.values(value).every((child) => isWithinDepth(child, maxDepth - 1));
-}
-
 const sharePayloadSchema = z
   .object({
     schemaVersion: z.int().positive(),
@@ -18,10 +10,6 @@ const sharePayloadSchema = z
     spaceTypes: z.array(spaceTypeSchema),
     summary: summarySchema,
   })
-  .refine(
-    (payload) => isWithinDepth(payload, MAX_NESTING_DEPTH),
-    `Expected at most ${MAX_NESTING_DEPTH} levels of nesting`,
-  )
   .meta({
     id: 'SharePayload',
     description: 'Unknown keys are stored and returned at every level, so a newer app can share.',
