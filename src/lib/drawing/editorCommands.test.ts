@@ -1,16 +1,11 @@
 import type { Drawing } from '@/types/drawing.types';
 import { buildVertices } from '@dev/testing/builders';
 
-import {
-  addVertex,
-  nudgeSelectedVertex,
-  openLengthEntry,
-  selectNextVertex,
-  undoEdit,
-} from './editorCommands';
+import { addVertex, nudgeSelectedVertex, selectNextVertex, undoEdit } from './editorCommands';
 import { createEditorState, getSelectedVertex, type EditorState } from './editorState';
 import { panView, resizeCanvas, zoomView } from './editorView';
 import { EMPTY_DRAWING } from './edits';
+import { openLengthEntry } from './lengthEntry';
 import { createTemplateDrawing } from './templates';
 
 function buildState(drawing: Drawing = createTemplateDrawing('lShape', 'm')): EditorState {

@@ -8,19 +8,11 @@ import {
   type Direction,
 } from '@/lib/geometry/outline';
 import type { Drawing } from '@/types/drawing.types';
-import type { LengthInput } from '@/types/input.types';
 import { MAX_VERTEX_COUNT, type Vertex } from '@/types/room.types';
 
 import { commitDrawing, getSelectedVertex, type EditorState } from './editorState';
-import { fitView, isOutlineVisible, revealSelectedVertex, updateView } from './editorView';
-import {
-  deleteVertex,
-  flipDrawing,
-  getSideCount,
-  insertVertex,
-  moveVertex,
-  rotateDrawing,
-} from './edits';
+import { fitView, revealSelectedVertex, updateView } from './editorView';
+import { deleteVertex, flipDrawing, insertVertex, moveVertex, rotateDrawing } from './edits';
 import { redoHistory, undoHistory, type History } from './history';
 import { getSideDirection } from './parallelSides';
 import { getGridStep } from './snapping';
@@ -128,28 +120,4 @@ export function addVertex(state: EditorState): EditorState {
 export function deleteSelectedVertex(state: EditorState): EditorState {
   if (state.selectedVertexIndex === null) return state;
   return commitDrawing(state, deleteVertex(state.history.present, state.selectedVertexIndex));
-}
-
-/** `sideIndex` wraps around. A view that is zoomed in on a detail keeps its scale. */
-export function openLengthEntry(state: EditorState, sideIndex: number): EditorState {
-  return updateView({
-    ...state,
-    lengthEntry: {
-      sideIndex: wrapIndex(sideIndex, getSideCount(state.history.present)),
-      typedInput: null,
-    },
-    selectedVertexIndex: null,
-    viewTarget:
-      state.viewTarget === 'outline' || isOutlineVisible(state) ? 'outline' : 'editedSide',
-  });
-}
-
-export function typeLength(state: EditorState, typedInput: LengthInput): EditorState {
-  return state.lengthEntry
-    ? { ...state, lengthEntry: { ...state.lengthEntry, typedInput } }
-    : state;
-}
-
-export function closeLengthEntry(state: EditorState): EditorState {
-  return updateView({ ...state, lengthEntry: null });
 }

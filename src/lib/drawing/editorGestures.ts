@@ -3,17 +3,12 @@ import { calculateDistance } from '@/lib/geometry/outline';
 import type { Drawing } from '@/types/drawing.types';
 import { MIN_VERTEX_COUNT, type Vertex } from '@/types/room.types';
 
-import {
-  appendVertex,
-  clearSelection,
-  deleteSelectedVertex,
-  openLengthEntry,
-  splitSide,
-} from './editorCommands';
+import { appendVertex, clearSelection, deleteSelectedVertex, splitSide } from './editorCommands';
 import { commitDrawing, type EditorState, type VertexGesture } from './editorState';
 import { panView } from './editorView';
 import { moveVertex, roundVertex } from './edits';
 import { findTouchedVertex, type TouchTarget } from './hitTesting';
+import { openLengthEntry } from './lengthEntry';
 import { snapVertex } from './snapping';
 import { toPlanPoint, toScreenPoint, type ScreenPoint } from './viewport';
 

@@ -12,8 +12,10 @@ export type VertexGesture =
 
 export interface LengthEntry {
   sideIndex: number;
-  /** Null until the user types. */
+  /** Null while the field is blank. */
   typedInput: LengthInput | null;
+  /** True after an attempt to apply `typedInput` failed. */
+  isRejected: boolean;
 }
 
 export interface EditorState {
@@ -51,11 +53,9 @@ export function getVisibleDrawing({ gesture, history }: EditorState): Drawing {
   return gesture?.kind === 'drag' ? gesture.preview : history.present;
 }
 
-export function getSelectedVertex({
-  history,
-  selectedVertexIndex,
-}: EditorState): Vertex | undefined {
-  return selectedVertexIndex === null ? undefined : history.present.vertices[selectedVertexIndex];
+export function getSelectedVertex(state: EditorState): Vertex | undefined {
+  if (state.selectedVertexIndex === null) return undefined;
+  return getVisibleDrawing(state).vertices[state.selectedVertexIndex];
 }
 
 /** Records `drawing` as one undo step. */

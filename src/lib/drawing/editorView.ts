@@ -18,8 +18,8 @@ import {
 
 /** Space for the readout, the two rows of controls, and the labels of the outermost sides. */
 const CANVAS_INSETS: Insets = { top: 88, right: 50, bottom: 132, left: 50 };
-/** The readout and the controls are hidden during length entry. */
-const LENGTH_ENTRY_INSETS: Insets = { top: 24, right: 56, bottom: 24, left: 56 };
+/** During length entry the only controls are at the left and right edges. */
+const LENGTH_ENTRY_INSETS: Insets = { top: 24, right: 68, bottom: 24, left: 68 };
 
 function getInsets(state: EditorState): Insets {
   return state.lengthEntry ? LENGTH_ENTRY_INSETS : CANVAS_INSETS;

@@ -31,6 +31,10 @@ export function getSideCount({ vertices }: Drawing): number {
   return vertices.length >= MIN_VERTEX_COUNT ? vertices.length : Math.max(vertices.length - 1, 0);
 }
 
+export function listSideIndexes(drawing: Drawing): number[] {
+  return Array.from({ length: getSideCount(drawing) }, (_, sideIndex) => sideIndex);
+}
+
 export function getSideLength({ vertices }: Pick<Drawing, 'vertices'>, sideIndex: number): number {
   return calculateEdgeLength(getEdge(vertices, sideIndex));
 }
