@@ -125,6 +125,10 @@ summary:active {
     padding: 0;
   }
 
+  .footnote {
+    font-size: 0.875rem;
+  }
+
   .app-link {
     display: none;
   }

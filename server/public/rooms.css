@@ -162,3 +162,12 @@
     display: none;
   }
 }
+
+@media print {
+  .formula,
+  .room-dimensions,
+  .room-headings {
+    color: var(--foreground);
+    font-size: 0.9375rem;
+  }
+}

@@ -2,13 +2,16 @@ import { z } from 'zod';
 import { labelSchema, MAX_VERTEX_COUNT } from './project.schemas.js';
 
 const MAX_TEXT_LENGTH = 200;
+// The page repeats the unit for every room and basis, so these limits bound its size.
+const MAX_UNIT_LENGTH = 20;
+const MAX_BASIS_COUNT = 10;
 const COORDINATE = String.raw`-?\d{1,15}(\.\d{1,25})?`;
 const POINT = `${COORDINATE},${COORDINATE}`;
 const OUTLINE_PATTERN = new RegExp(`^${POINT}( ${POINT}){2,${MAX_VERTEX_COUNT - 1}}$`);
 const VIEW_BOX_PATTERN = new RegExp(`^${COORDINATE}( ${COORDINATE}){3}$`);
 
-function createTextSchema(example: string) {
-  return z.string().max(MAX_TEXT_LENGTH).meta({ example });
+function createTextSchema(example: string, maxLength = MAX_TEXT_LENGTH) {
+  return z.string().max(maxLength).meta({ example });
 }
 
 const roomSummarySchema = z
@@ -41,7 +44,7 @@ export const summarySchema = z
   .object({
     date: createTextSchema('Jan 8, 2027'),
     roomCount: createTextSchema('4 rooms'),
-    areaUnit: createTextSchema('sq ft'),
+    areaUnit: createTextSchema('sq ft', MAX_UNIT_LENGTH),
     basisLabel: createTextSchema('Net'),
     basisArea: createTextSchema('698.25'),
     wasteArea: createTextSchema('77.80'),
@@ -55,9 +58,9 @@ export const summarySchema = z
       .nullable()
       .meta({ description: 'Null when nothing has a price.' }),
     wasteCost: createTextSchema('$384.48').nullable(),
-    otherBases: z.array(
-      z.object({ label: createTextSchema('Gross'), area: createTextSchema('806.88') }),
-    ),
+    otherBases: z
+      .array(z.object({ label: createTextSchema('Gross'), area: createTextSchema('806.88') }))
+      .max(MAX_BASIS_COUNT),
     rooms: z.array(roomSummarySchema),
   })
   .meta({
