@@ -92,12 +92,16 @@ export function combineEstimates(
   };
 }
 
+export function sumEstimates(estimates: readonly Estimate[]): Estimate {
+  return estimates.reduce(
+    (total, estimate) => combineEstimates(total, 'plus', estimate),
+    EMPTY_ESTIMATE,
+  );
+}
+
 export function calculateProjectEstimate(
   pricing: Pricing,
   rooms: readonly MeasuredRoom[],
 ): Estimate {
-  return rooms.reduce(
-    (total, room) => combineEstimates(total, 'plus', calculateRoomEstimate(pricing, room)),
-    EMPTY_ESTIMATE,
-  );
+  return sumEstimates(rooms.map((room) => calculateRoomEstimate(pricing, room)));
 }

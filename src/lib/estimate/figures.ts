@@ -1,7 +1,7 @@
 import { padToMinorUnits } from '@/lib/currency/currency';
 import type { Decimal } from '@/lib/decimal';
 import type { Pricing } from '@/types/project.types';
-import type { AreaBasis, DecimalString, Unit } from '@/types/value.types';
+import { AREA_BASES, type AreaBasis, type DecimalString, type Unit } from '@/types/value.types';
 
 import { calculateBasisArea, type Estimate } from './estimate';
 import { divideBySquareUnit } from './rounding';
@@ -51,4 +51,11 @@ export function calculateFigures(pricing: Pricing, estimate: Estimate): Figures 
     hasCost: !estimate.cost.isZero(),
     wasteFraction: quantity.isZero() ? 0 : wasteArea.toNumber() / quantity.toNumber(),
   };
+}
+
+/** The bases shown beside the active one. At a load factor of 0, loaded would repeat gross. */
+export function listOtherBases({ areaBasis, loadFactorPct }: Pricing): AreaBasis[] {
+  return AREA_BASES.filter(
+    (basis) => basis !== areaBasis && (basis !== 'loaded' || Number(loadFactorPct) > 0),
+  );
 }

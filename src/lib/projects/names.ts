@@ -27,6 +27,7 @@ const BASE_LETTERS: Record<string, string> = { ł: 'l', ø: 'o', đ: 'd', ı: 'i
 export function normalizeSearchText(text: string): string {
   return text
     .trim()
+    .replace(/\s+/g, ' ')
     .toLowerCase()
     .normalize('NFD')
     .replace(/[\u0300-\u036f]/g, '')
