@@ -1,0 +1,82 @@
+import { resolvePriceUnits, type PriceResolution } from '@/lib/projects/priceReview';
+import type { KeyIndex } from '@/services/storageKeys';
+import type { Project, ProjectContents, ProjectFields, ShareState } from '@/types/project.types';
+
+import {
+  getProject,
+  loadProject,
+  markUpdated,
+  setProject,
+  type ProjectActionContext,
+} from './projectState';
+
+/** Each action writes to storage first, and changes the state only after the write succeeds. */
+export function createProjectActions(context: ProjectActionContext) {
+  const { state, service, enqueueTask } = context;
+
+  async function writeProject(project: Project) {
+    await service.writeProject(project);
+    setProject(context, project);
+  }
+
+  return {
+    loadProjects: (keyIndex: KeyIndex) =>
+      enqueueTask(async () => {
+        const { recordsById, unreadableRecords } = await service.readProjects(keyIndex);
+        state.setState({ projects: recordsById, unreadableProjects: unreadableRecords });
+      }),
+
+    /** Resolves to the project with its rooms, reading them from storage on the first call. */
+    loadProject: (projectId: string) => enqueueTask(() => loadProject(context, projectId)),
+
+    loadAllProjects: () =>
+      enqueueTask(async () => {
+        const loadedProjects = [];
+        for (const projectId of state.getState().projects.keys()) {
+          loadedProjects.push(await loadProject(context, projectId));
+        }
+        return loadedProjects;
+      }),
+
+    /** Idempotent, so that a retry after a failed write adds no duplicate. */
+    addProject: ({ project, rooms }: ProjectContents) =>
+      enqueueTask(async () => {
+        await service.writeProject(project, rooms);
+        setProject(context, project, { rooms, unreadableRooms: [] });
+      }),
+
+    updateProject: (projectId: string, changes: Partial<ProjectFields>) =>
+      enqueueTask(async () =>
+        writeProject(markUpdated({ ...getProject(context, projectId), ...changes })),
+      ),
+
+    /** Leaves `updatedAt` unchanged. */
+    setShareState: (projectId: string, shareState: ShareState) =>
+      enqueueTask(async () => writeProject({ ...getProject(context, projectId), ...shareState })),
+
+    resolvePriceUnits: (projectId: string, resolution: PriceResolution) =>
+      enqueueTask(async () => {
+        const current = await loadProject(context, projectId);
+        const resolved = resolvePriceUnits(current, resolution);
+        const project = markUpdated(resolved.project);
+        const { rooms } = resolved;
+        const changedRooms = rooms.filter((room, roomIndex) => room !== current.rooms[roomIndex]);
+        await service.writeProject(project, changedRooms);
+        setProject(context, project, { rooms, unreadableRooms: current.unreadableRooms });
+      }),
+
+    /** Also removes an unreadable project. */
+    deleteProject: (projectId: string) =>
+      enqueueTask(async () => {
+        await service.removeProject(projectId);
+        state.setState(({ projects, roomLists, unreadableProjects }) => ({
+          roomLists: new Map([...roomLists].filter(([id]) => id !== projectId)),
+          projects: new Map([...projects].filter(([id]) => id !== projectId)),
+          unreadableProjects: unreadableProjects.filter(({ id }) => id !== projectId),
+        }));
+      }),
+
+    /** Undoes `deleteProject`. The rooms are still stored until the next start. */
+    restoreProject: (project: Project) => enqueueTask(() => writeProject(project)),
+  };
+}

@@ -1,0 +1,73 @@
+import type { Project } from '@/types/project.types';
+import type { Room } from '@/types/room.types';
+import type { RoomList } from '@/services/project.service';
+
+import {
+  loadProject,
+  markUpdated,
+  readRoomList,
+  setProject,
+  type ProjectActionContext,
+} from './projectState';
+
+function insertRoom(rooms: readonly Room[], room: Room, roomIndex: number): Room[] {
+  const result = rooms.slice();
+  result.splice(roomIndex, 0, room);
+  return result;
+}
+
+export function createRoomActions(context: ProjectActionContext) {
+  const { service, enqueueTask } = context;
+
+  async function writeRoomList(current: Project, roomList: RoomList, changedRooms: Room[] = []) {
+    const roomOrder = [...roomList.rooms, ...roomList.unreadableRooms].map(({ id }) => id);
+    const project = markUpdated({ ...current, roomOrder });
+    await service.writeProject(project, changedRooms);
+    setProject(context, project, roomList);
+  }
+
+  return {
+    reloadRooms: (projectId: string) => enqueueTask(() => readRoomList(context, projectId)),
+
+    /** Replaces the room with the same id, or inserts the room at `newIndex` (default: last). */
+    saveRoom: (room: Room, newIndex = Infinity) =>
+      enqueueTask(async () => {
+        const { project, rooms, unreadableRooms } = await loadProject(context, room.projectId);
+        const nextRooms = rooms.some(({ id }) => id === room.id)
+          ? rooms.map((current) => (current.id === room.id ? room : current))
+          : insertRoom(rooms, room, newIndex);
+        await writeRoomList(project, { rooms: nextRooms, unreadableRooms }, [room]);
+      }),
+
+    /** Also removes an unreadable room. */
+    deleteRoom: (projectId: string, roomId: string) =>
+      enqueueTask(async () => {
+        const { project, rooms, unreadableRooms } = await loadProject(context, projectId);
+        await service.removeRoom(projectId, roomId);
+        const roomList = {
+          rooms: rooms.filter(({ id }) => id !== roomId),
+          unreadableRooms: unreadableRooms.filter(({ id }) => id !== roomId),
+        };
+        // The room is gone from storage even if the project write fails, so the state follows now.
+        setProject(context, markUpdated(project), roomList);
+        await writeRoomList(project, roomList);
+      }),
+
+    /** Changes the state before the write, so that a dropped card does not jump back. */
+    moveRoom: (projectId: string, roomId: string, targetIndex: number) =>
+      enqueueTask(async () => {
+        const { project, rooms, unreadableRooms } = await loadProject(context, projectId);
+        const room = rooms.find(({ id }) => id === roomId);
+        if (!room) return;
+        const otherRooms = rooms.filter((current) => current !== room);
+        const roomList = { rooms: insertRoom(otherRooms, room, targetIndex), unreadableRooms };
+        setProject(context, project, roomList);
+        try {
+          await writeRoomList(project, roomList);
+        } catch (error) {
+          setProject(context, project, { rooms, unreadableRooms });
+          throw error;
+        }
+      }),
+  };
+}
