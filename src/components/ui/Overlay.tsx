@@ -1,0 +1,38 @@
+import type { ReactNode } from 'react';
+import { Pressable, StyleSheet } from 'react-native';
+import Animated, { FadeIn, FadeOut } from 'react-native-reanimated';
+
+import { TRANSITION_MS } from '@/theme/tokens';
+
+interface OverlayProps {
+  role: 'dialog' | 'alertdialog';
+  label: string;
+  /** Hides the overlay from screen readers while another one covers it. */
+  isHidden?: boolean;
+  onDismiss: () => void;
+  children: ReactNode;
+}
+
+/** The full-screen modal layer of sheets and dialogs. A tap on its scrim calls `onDismiss`. */
+export function Overlay({ role, label, isHidden = false, onDismiss, children }: OverlayProps) {
+  return (
+    <Animated.View
+      role={role}
+      aria-label={label}
+      aria-modal={!isHidden}
+      aria-hidden={isHidden}
+      onAccessibilityEscape={onDismiss}
+      entering={FadeIn.duration(TRANSITION_MS)}
+      exiting={FadeOut.duration(TRANSITION_MS)}
+      style={StyleSheet.absoluteFill}
+    >
+      <Pressable
+        accessible={false}
+        tabIndex={-1}
+        onPress={onDismiss}
+        className="absolute inset-0 bg-scrim"
+      />
+      {children}
+    </Animated.View>
+  );
+}

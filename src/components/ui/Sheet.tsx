@@ -1,0 +1,99 @@
+import BottomSheet, {
+  BottomSheetScrollView,
+  type BottomSheetScrollViewMethods,
+} from '@gorhom/bottom-sheet';
+import { useIsFocused } from 'expo-router';
+import { useEffect, useRef, type ReactNode } from 'react';
+import { Keyboard, View } from 'react-native';
+
+import { useBackButton, useSafePadding } from '@/hooks/app/useDevice';
+import { useFeedback } from '@/hooks/app/useFeedback';
+import { FocusedFieldContext, useFieldScrolling } from '@/hooks/app/useFieldScrolling';
+import { useLayoutSize } from '@/hooks/app/useLayoutSize';
+import { useSheetRegistration } from '@/hooks/app/useOverlays';
+
+import { Overlay } from './Overlay';
+import { SheetBackground, SheetContext, SheetFooter, SheetHeader } from './SheetParts';
+
+const FULL_HEIGHT_SNAP_POINTS = ['100%'];
+
+interface SheetProps {
+  title: string;
+  subtitle?: string;
+  /** Fixed below the title. */
+  header?: ReactNode;
+  /** Fixed at the bottom, above the keyboard. */
+  footer?: ReactNode;
+  /** Otherwise the sheet is as tall as its content. */
+  isFullHeight?: boolean;
+  /** Closing then asks first, and the swipe down is off. */
+  hasUnsavedChanges?: boolean;
+  /** Set when a field of the sheet has `autoFocus`. Otherwise opening hides the keyboard. */
+  hasAutoFocus?: boolean;
+  onClose: () => void;
+  children: ReactNode;
+}
+
+/** A bottom sheet that is open while it is mounted. Render it as a sibling after its `Screen`. */
+export function Sheet({
+  isFullHeight = false,
+  hasUnsavedChanges = false,
+  hasAutoFocus = false,
+  onClose,
+  children,
+  ...content
+}: SheetProps) {
+  const isScreenFocused = useIsFocused();
+  const isCovered = useSheetRegistration(isScreenFocused);
+  const { confirmDiscard } = useFeedback();
+  const { paddingTop, paddingBottom } = useSafePadding();
+  const { size: footerSize, onLayout: onFooterLayout } = useLayoutSize();
+  const bottomSpacePx = content.footer && footerSize ? footerSize.heightPx : paddingBottom;
+  const scrollRef = useRef<BottomSheetScrollViewMethods>(null);
+  const { contentRef, scrollProps, setFocusedField } = useFieldScrolling(scrollRef, bottomSpacePx);
+
+  function requestClose() {
+    if (hasUnsavedChanges)
+      void confirmDiscard().then((isConfirmed) => {
+        if (isConfirmed) onClose();
+      });
+    else onClose();
+  }
+
+  useBackButton(requestClose, isScreenFocused);
+  useEffect(() => {
+    if (!hasAutoFocus) Keyboard.dismiss();
+  }, [hasAutoFocus]);
+
+  return (
+    <Overlay role="dialog" label={content.title} isHidden={isCovered} onDismiss={requestClose}>
+      <SheetContext value={{ ...content, onFooterLayout, requestClose }}>
+        <BottomSheet
+          accessible={false}
+          accessibilityRole={null}
+          accessibilityLabel={null}
+          topInset={paddingTop + 8}
+          snapPoints={isFullHeight ? FULL_HEIGHT_SNAP_POINTS : undefined}
+          enableDynamicSizing={!isFullHeight}
+          enablePanDownToClose={!hasUnsavedChanges}
+          keyboardBlurBehavior="restore"
+          backgroundComponent={SheetBackground}
+          handleComponent={SheetHeader}
+          footerComponent={content.footer ? SheetFooter : undefined}
+          onClose={onClose}
+        >
+          <BottomSheetScrollView ref={scrollRef} {...scrollProps}>
+            <View
+              ref={contentRef}
+              collapsable={false}
+              className="gap-4 px-4 pt-2"
+              style={{ paddingBottom: bottomSpacePx + 8 }}
+            >
+              <FocusedFieldContext value={setFocusedField}>{children}</FocusedFieldContext>
+            </View>
+          </BottomSheetScrollView>
+        </BottomSheet>
+      </SheetContext>
+    </Overlay>
+  );
+}
