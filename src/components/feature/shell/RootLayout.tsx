@@ -1,0 +1,61 @@
+import { Stack } from 'expo-router';
+import DatabaseZap from 'lucide-react-native/icons/database-zap';
+import { useTranslation } from 'react-i18next';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
+import { useReducedMotion } from 'react-native-reanimated';
+
+import { StatusMessage } from '@/components/shared/StatusMessage';
+import { ThemeRoot } from '@/components/shared/ThemeRoot';
+import { Button } from '@/components/ui/Button';
+import { DialogOutlet } from '@/components/ui/DialogOutlet';
+import { useHasOpenSheet } from '@/hooks/app/useOverlays';
+import { usePalette } from '@/hooks/app/usePalette';
+import { useStartup } from '@/hooks/app/useStartup';
+
+function RootNavigator() {
+  const { t } = useTranslation();
+  const { status, reloadData } = useStartup();
+  const palette = usePalette();
+  const isMotionReduced = useReducedMotion();
+  const hasOpenSheet = useHasOpenSheet();
+
+  if (status === 'loading') return null;
+  if (status === 'failed') {
+    return (
+      <StatusMessage
+        icon={DatabaseZap}
+        isError
+        title={t('loadFailure.title')}
+        message={t('loadFailure.message')}
+      >
+        <Button label={t('actions.tryAgain')} onPress={reloadData} />
+      </StatusMessage>
+    );
+  }
+  return (
+    <Stack
+      screenOptions={{
+        headerShown: false,
+        animation: isMotionReduced ? 'none' : 'default',
+        // The iOS back swipe would otherwise discard the form in an open sheet.
+        gestureEnabled: !hasOpenSheet,
+        contentStyle: { backgroundColor: palette.background },
+      }}
+    />
+  );
+}
+
+export function RootLayout() {
+  return (
+    <GestureHandlerRootView>
+      <KeyboardProvider>
+        <ThemeRoot>
+          <DialogOutlet>
+            <RootNavigator />
+          </DialogOutlet>
+        </ThemeRoot>
+      </KeyboardProvider>
+    </GestureHandlerRootView>
+  );
+}

@@ -1,0 +1,41 @@
+import type { Services } from '@/services/createServices';
+
+import { createDraftStore } from './draftStore';
+import { createOverlayStore } from './overlayStore';
+import { createProjectStore } from './projectStore';
+import { createQuickCalcStore } from './quickCalcStore';
+import { createSettingsStore } from './settingsStore';
+import { createSpaceTypeStore } from './spaceTypeStore';
+
+export type Stores = ReturnType<typeof createStores>;
+
+export function createStores(services: Services) {
+  const stores = {
+    projects: createProjectStore(services),
+    spaceTypes: createSpaceTypeStore(services),
+    settings: createSettingsStore(services),
+    drafts: createDraftStore(services),
+    quickCalc: createQuickCalcStore(services),
+    overlays: createOverlayStore(),
+  };
+  let hasPurgedOrphans = false;
+
+  /** Loads everything except rooms. Rejects when the list of stored keys cannot be read. */
+  async function loadStoredData() {
+    const keyIndex = await services.records.readKeyIndex();
+    await Promise.all([
+      stores.projects.loadProjects(keyIndex),
+      stores.spaceTypes.loadSpaceTypes(keyIndex),
+      stores.settings.loadSettings(),
+      stores.drafts.loadDrafts(keyIndex),
+      stores.quickCalc.loadQuickCalc(),
+    ]);
+    // Only the first load purges: after it, an orphan can belong to a deletion that can be undone.
+    if (hasPurgedOrphans) return;
+    hasPurgedOrphans = true;
+    // A failed purge loses nothing, and is repeated at the next start.
+    services.records.removeRecords(keyIndex.orphanKeys).catch(() => undefined);
+  }
+
+  return { ...stores, loadStoredData };
+}
