@@ -1,0 +1,76 @@
+import { router } from 'expo-router';
+import BrickWall from 'lucide-react-native/icons/brick-wall';
+import Link from 'lucide-react-native/icons/link';
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { PriceReviewBanner } from '@/components/shared/PriceReviewBanner';
+import { UnreadableCard } from '@/components/shared/UnreadableCard';
+import { Banner } from '@/components/ui/Banner';
+import { getSharePath } from '@/hooks/app/navigation';
+import type { ProjectDetails } from '@/hooks/projects/useProject';
+import { useProjectActions } from '@/hooks/projects/useProjectActions';
+import { useRoomActions } from '@/hooks/rooms/useRoomActions';
+import { hasWalls } from '@/lib/geometry/walls';
+import { findUnreviewedPriceUnit } from '@/lib/projects/priceReview';
+import { getShareStatus } from '@/lib/projects/shareStatus';
+
+import { DraftBanners } from './DraftBanners';
+
+/** Everything about the project that needs the user's attention, above its rooms. */
+export const ProjectNotices = memo(function ProjectNotices({
+  details,
+}: {
+  details: ProjectDetails;
+}) {
+  const { t } = useTranslation('projects');
+  const { resolvePriceUnits } = useProjectActions();
+  const { reloadRooms, removeUnreadableRoom } = useRoomActions(details);
+  const { project, rooms, unreadableRooms } = details;
+  const noWallsCount =
+    project.areaBasis === 'net' ? 0 : rooms.filter(({ walls }) => !hasWalls(walls)).length;
+
+  return (
+    <View className="gap-2.5">
+      <PriceReviewBanner
+        priceUnit={findUnreviewedPriceUnit(details)}
+        displayUnit={project.displayUnit}
+        onResolve={(resolution) => resolvePriceUnits(project.id, resolution)}
+      />
+      <DraftBanners projectId={project.id} />
+      {unreadableRooms.map((record) => (
+        <UnreadableCard
+          key={record.id}
+          title={t('project.unreadableRoom')}
+          record={record}
+          onRetry={reloadRooms}
+          onRemove={() => removeUnreadableRoom(record.id)}
+        />
+      ))}
+      {getShareStatus(project) === 'changed' && (
+        <Banner
+          tint="waste"
+          icon={Link}
+          title={t('project.changedTitle')}
+          message={t('project.changedMessage')}
+          actions={[
+            {
+              label: t('project.reviewLink'),
+              onPress: () => router.navigate(getSharePath(project.id)),
+            },
+          ]}
+        />
+      )}
+      {noWallsCount > 0 && (
+        <Banner
+          tint="neutral"
+          icon={BrickWall}
+          title={t('project.noWalls', { count: noWallsCount })}
+          message={t('project.noWallsMessage')}
+        />
+      )}
+      <View />
+    </View>
+  );
+});
