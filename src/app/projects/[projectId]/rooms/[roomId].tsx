@@ -1,0 +1,1 @@
+export { RoomEditorScreen as default } from '@/components/feature/rooms/RoomEditorScreen';

@@ -1,0 +1,1 @@
+export { SpaceTypesScreen as default } from '@/components/feature/space-types/SpaceTypesScreen';
