@@ -73,7 +73,6 @@ async function printPreview(fileArgument: string | undefined): Promise<void> {
   const output = {
     projects: preview.projects.map(summarizeProject),
     rejectedRows: preview.rejectedRows.map(summarizeRejectedRow),
-    newSpaceTypes: preview.newSpaceTypes.map(({ name }) => name),
     assumptions: preview.assumptions.map(describeFileAssumption),
   };
   console.log(JSON.stringify(output, null, 2));

@@ -28,6 +28,14 @@ const CALCULATED_COLUMNS = ['netArea', 'grossArea', 'quantity', 'cost'] as const
 export const IMPORT_COLUMNS = [...BASE_COLUMNS, ...ROUND_TRIP_COLUMNS] as const;
 export const EXPORT_COLUMNS = [...IMPORT_COLUMNS, ...CALCULATED_COLUMNS] as const;
 
+/** A file of polygons can have `vertices` in place of the last two. */
+export const REQUIRED_COLUMNS: readonly ImportColumn[] = [
+  'project',
+  'room',
+  'length_mm',
+  'width_mm',
+];
+
 export const NUMBER_COLUMNS = [
   'length_mm',
   'width_mm',

@@ -6,13 +6,13 @@ import {
   getEffectivePrice,
 } from '@/lib/estimate/estimate';
 import { calculateFigures } from '@/lib/estimate/figures';
+import { runInSlices, type SlicedTask } from '@/lib/slicedTask';
 import type { Project, ProjectContents } from '@/types/project.types';
 import type { Room } from '@/types/room.types';
 import type { SpaceType } from '@/types/spaceType.types';
 
 import { EXPORT_COLUMNS, type ExportColumn } from './columns';
 import { createNameAllocator } from './projectNames';
-import { runInSlices, type SlicedTask } from './slicedTask';
 import { escapeText, normalizeName } from './textCells';
 
 const LINE_ENDING = '\r\n';

@@ -1,3 +1,4 @@
+import { runInSlices, scaleProgress, type SlicedTask, type SliceOptions } from '@/lib/slicedTask';
 import type { ParseResult } from '@/types/input.types';
 
 import type { FileProblem, ImportContext, ImportPreview, ProjectPreview } from './csvImport.types';
@@ -5,7 +6,6 @@ import { detectNumberFormat, findNumberAssumptions } from './numberFormat';
 import { createNameAllocator } from './projectNames';
 import { buildProjectPreview } from './projectPreview';
 import { groupRows, type RowGroup } from './rowGroups';
-import { runInSlices, scaleProgress, type SlicedTask, type SliceOptions } from './slicedTask';
 import { createSpaceTypeResolver } from './spaceTypeResolver';
 import { readTable } from './table';
 
@@ -65,13 +65,17 @@ function* parseFile(bytes: Uint8Array, context: ImportContext): SlicedTask<Impor
   if (problem) return { problem };
   const format = yield* scaleProgress(detectNumberFormat(table), 0.35, 0.4);
   const { groups, rejectedRows } = yield* scaleProgress(groupRows(table.rows, format), 0.4, 0.65);
-  const projects = yield* scaleProgress(buildProjects(groups, context), 0.65, 1);
+  const { projects, newSpaceTypes } = yield* scaleProgress(buildProjects(groups, context), 0.65, 1);
 
   const assumptions = findNumberAssumptions(format);
   if (table.absentColumns.length > 0) {
     assumptions.push({ code: 'absentColumns', columns: table.absentColumns });
   }
-  return { value: { ...projects, rejectedRows, assumptions } };
+  if (newSpaceTypes.length > 0) {
+    assumptions.push({ code: 'newSpaceTypes', names: newSpaceTypes.map(({ name }) => name) });
+  }
+  const roomCount = projects.reduce((count, { rooms }) => count + rooms.length, 0);
+  return { value: { projects, roomCount, newSpaceTypes, rejectedRows, assumptions } };
 }
 
 /** Turns a file into projects that are ready to save. Stores nothing. */

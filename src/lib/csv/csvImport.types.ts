@@ -57,6 +57,7 @@ export interface RejectedRow {
 
 export type FileAssumption =
   | { code: 'absentColumns'; columns: readonly ImportColumn[] }
+  | { code: 'newSpaceTypes'; names: readonly string[] }
   | { code: 'decimalPoint' | 'decimalComma'; text: string; reading: string };
 
 export type ProjectAssumption =
@@ -85,6 +86,7 @@ export interface ProjectPreview extends ProjectContents {
 
 export interface ImportPreview {
   projects: readonly ProjectPreview[];
+  roomCount: number;
   newSpaceTypes: readonly SpaceType[];
   rejectedRows: readonly RejectedRow[];
   assumptions: readonly FileAssumption[];

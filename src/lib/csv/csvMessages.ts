@@ -6,6 +6,7 @@ import { MAX_FILE_SIZE_MB } from './csvImport';
 import type { FileAssumption, FileProblem, ProjectPreview, RowProblem } from './csvImport.types';
 
 const MAX_QUOTED_LENGTH = 40;
+const MAX_LISTED_NAME_COUNT = 10;
 
 const t = i18n.getFixedT(null, 'csv');
 
@@ -38,6 +39,17 @@ export function describeRowProblem(problem: RowProblem, formatter: Formatter): s
 export function describeFileAssumption(assumption: FileAssumption): string {
   if (assumption.code === 'absentColumns') {
     return t('fileAssumptions.absentColumns', { columns: assumption.columns.join(', ') });
+  }
+  if (assumption.code === 'newSpaceTypes') {
+    const { names } = assumption;
+    const listedNames =
+      names.length > MAX_LISTED_NAME_COUNT
+        ? [...names.slice(0, MAX_LISTED_NAME_COUNT), '…']
+        : names;
+    return t('fileAssumptions.newSpaceTypes', {
+      count: names.length,
+      names: listedNames.join(', '),
+    });
   }
   const { code, text, reading } = assumption;
   return t(`fileAssumptions.${code}`, { text, reading });

@@ -1,4 +1,4 @@
-import { BASE_COLUMNS, IMPORT_COLUMNS, type ImportColumn } from './columns';
+import { BASE_COLUMNS, IMPORT_COLUMNS, REQUIRED_COLUMNS, type ImportColumn } from './columns';
 import type { FileProblem } from './csvImport.types';
 import { normalizeKeyword } from './keywords';
 import { readRecord } from './records';
@@ -37,9 +37,7 @@ export function readLayout(values: readonly string[]): ColumnLayout {
 export function findMissingColumns(layout: ColumnLayout): ImportColumn[] {
   const hasOnlyPolygons =
     layout.includes('vertices') && !layout.includes('length_mm') && !layout.includes('width_mm');
-  const requiredColumns: ImportColumn[] = hasOnlyPolygons
-    ? ['project', 'room']
-    : ['project', 'room', 'length_mm', 'width_mm'];
+  const requiredColumns = hasOnlyPolygons ? (['project', 'room'] as const) : REQUIRED_COLUMNS;
   return requiredColumns.filter((column) => !layout.includes(column));
 }
 

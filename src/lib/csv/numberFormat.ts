@@ -1,9 +1,9 @@
+import type { SlicedTask } from '@/lib/slicedTask';
 import type { DecimalString } from '@/types/value.types';
 
 import { NUMBER_COLUMNS } from './columns';
 import type { FileAssumption } from './csvImport.types';
 import { parseNumberText, type DecimalSeparator, type NumberText } from './numberText';
-import type { SlicedTask } from './slicedTask';
 import type { Table } from './table';
 
 export interface NumberFormat {

@@ -59,7 +59,7 @@ export function findProjectAssumptions(group: RowGroup, pricing: Pricing): Proje
 }
 
 export function findPriceUnitOptions({ rows, firstValues }: RowGroup): readonly Unit[] {
-  if (firstValues.displayUnit) return [];
+  if (firstValues.displayUnit || !(firstValues.price ?? firstValues.projectPrice)) return [];
   if (!firstValues.unit) return UNITS;
   const units = UNITS.filter((unit) => rows.some((row) => row.unit === unit));
   return units.length > 1 ? units : [];

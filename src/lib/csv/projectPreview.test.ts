@@ -1,7 +1,8 @@
+import { runInSlices } from '@/lib/slicedTask';
+
 import type { Cells } from './columns';
 import { describeProjectAssumptions } from './csvMessages';
 import { changePriceUnit } from './projectPreview';
-import { runInSlices } from './slicedTask';
 import {
   buildCsv,
   formatter,

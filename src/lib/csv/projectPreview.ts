@@ -5,6 +5,7 @@ import {
   type Estimate,
 } from '@/lib/estimate/estimate';
 import { createProjectContents, type RoomFields } from '@/lib/projects/projectFactory';
+import { scaleProgress, type SlicedTask } from '@/lib/slicedTask';
 import type { ProjectContents, ProjectFields } from '@/types/project.types';
 import type { DecimalString, Unit } from '@/types/value.types';
 
@@ -12,7 +13,6 @@ import type { ImportContext, ProjectPreview } from './csvImport.types';
 import { findPriceUnitOptions, findProjectAssumptions } from './projectAssumptions';
 import type { RowGroup } from './rowGroups';
 import type { ParsedRow } from './rowParser';
-import { scaleProgress, type SlicedTask } from './slicedTask';
 
 /** The share of a project's progress that precedes its estimate. */
 const ESTIMATE_START_FRACTION = 0.1;

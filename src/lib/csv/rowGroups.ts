@@ -1,3 +1,4 @@
+import type { SlicedTask } from '@/lib/slicedTask';
 import type { Currency } from '@/types/currency.types';
 
 import type { RejectedRow, RowProblem } from './csvImport.types';
@@ -5,7 +6,6 @@ import { findCurrencies } from './currencySymbols';
 import type { NumberFormat } from './numberFormat';
 import { RowError } from './rowError';
 import { parseRow, type ParsedRow } from './rowParser';
-import type { SlicedTask } from './slicedTask';
 import type { TableRow } from './table';
 import { unescapeText } from './textCells';
 

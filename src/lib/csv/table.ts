@@ -1,3 +1,4 @@
+import type { SlicedTask } from '@/lib/slicedTask';
 import type { ParseResult } from '@/types/input.types';
 
 import { BASE_COLUMNS, type Cells, type ImportColumn } from './columns';
@@ -10,7 +11,6 @@ import {
   type ColumnLayout,
 } from './header';
 import { readRecord, type CsvRecord } from './records';
-import type { SlicedTask } from './slicedTask';
 
 export interface TableRow {
   rowNumber: number;

@@ -45,10 +45,13 @@ export function buildCsv(rows: readonly Cells[], delimiter = ','): string {
   return Papa.unparse(data, { columns, delimiter });
 }
 
-export function previewFile(content: string | Uint8Array, context?: Partial<ImportContext>) {
+export function buildFile(content: string | Uint8Array) {
   const bytes = typeof content === 'string' ? new TextEncoder().encode(content) : content;
-  const source = { sizeBytes: bytes.length, readBytes: () => Promise.resolve(bytes) };
-  return previewCsv(source, { ...IMPORT_CONTEXT, ...context });
+  return { name: 'rooms.csv', sizeBytes: bytes.length, readBytes: () => Promise.resolve(bytes) };
+}
+
+export function previewFile(content: string | Uint8Array, context?: Partial<ImportContext>) {
+  return previewCsv(buildFile(content), { ...IMPORT_CONTEXT, ...context });
 }
 
 export async function readPreview(

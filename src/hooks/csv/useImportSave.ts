@@ -1,0 +1,62 @@
+import { useNavigation } from 'expo-router';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useStores } from '@/hooks/app/useAppContext';
+import { useHaptics } from '@/hooks/app/useDevice';
+import { useFeedback } from '@/hooks/app/useFeedback';
+import type { ImportPreview } from '@/lib/csv/csvImport.types';
+
+/**
+ * Saves one whole project at a time, and resumes after the last saved one on a retry. Saving
+ * continues if the user leaves the screen, and then reports its outcome in an overlay.
+ */
+export function useImportSave({ projects, newSpaceTypes }: ImportPreview) {
+  const { t } = useTranslation(['csv', 'common']);
+  const navigation = useNavigation();
+  const stores = useStores();
+  const playHaptic = useHaptics();
+  const { postToast, requestChoice } = useFeedback();
+  const [status, setStatus] = useState<'unsaved' | 'saving' | 'failed' | 'saved'>('unsaved');
+  const [savedCount, setSavedCount] = useState(0);
+
+  function describeFailure(count: number): string {
+    return t('saveFailure.message', { count, totalCount: projects.length });
+  }
+
+  async function offerRetry(startIndex: number) {
+    const choice = await requestChoice({
+      title: t('saveFailure.title'),
+      message: describeFailure(startIndex),
+      choices: [{ value: 'retry', label: t('common:actions.tryAgain') }],
+    });
+    if (choice === 'retry') await saveProjects(startIndex);
+  }
+
+  async function saveProjects(startIndex: number) {
+    let nextIndex = startIndex;
+    setStatus('saving');
+    try {
+      if (startIndex === 0) await stores.spaceTypes.saveSpaceTypes(newSpaceTypes);
+      for (const contents of projects.slice(startIndex)) {
+        await stores.projects.addProject(contents);
+        nextIndex += 1;
+        setSavedCount(nextIndex);
+      }
+    } catch {
+      setStatus('failed');
+      if (!navigation.isFocused()) await offerRetry(nextIndex);
+      return;
+    }
+    setStatus('saved');
+    playHaptic('success');
+    if (!navigation.isFocused()) postToast({ message: t('result.title', { count: nextIndex }) });
+  }
+
+  return {
+    status,
+    savedCount,
+    failureMessage: describeFailure(savedCount),
+    saveRemainingProjects: () => saveProjects(savedCount),
+  };
+}
