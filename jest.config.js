@@ -12,11 +12,13 @@ const UNTRANSPILED_PACKAGES = [
 ];
 
 const sharedConfig = {
-  roots: ['<rootDir>/src', '<rootDir>/dev'],
+  roots: ['<rootDir>/src', '<rootDir>/dev', '<rootDir>/config'],
   moduleNameMapper: {
     '\\.css$': '<rootDir>/dev/testing/emptyModule.js',
     '^@/(.*)$': '<rootDir>/src/$1',
     '^@dev/(.*)$': '<rootDir>/dev/$1',
+    // The source that Metro bundles. Worklets in the CommonJS build capture all of react-native.
+    '^@gorhom/bottom-sheet$': '<rootDir>/node_modules/@gorhom/bottom-sheet/src',
     '^lucide-react-native/icons/(.*)$':
       '<rootDir>/node_modules/lucide-react-native/dist/cjs/icons/$1.js',
   },
