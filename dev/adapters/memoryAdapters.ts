@@ -7,6 +7,8 @@ import { createSequentialUuid } from '@dev/testing/builders';
 import { US_LOCALE } from '@dev/testing/locales';
 
 import { createBackButton } from './backButton';
+import { createMemoryApi } from './memoryApi';
+import { createMemoryApiAdapter } from './memoryApiAdapter';
 import { createMemoryStorage } from './memoryStorage';
 
 export type MemoryDevice = ReturnType<typeof createMemoryDevice>;
@@ -22,6 +24,8 @@ export function createMemoryDevice(
     secureStorage: createMemoryStorage(),
     backButton: createBackButton(),
     keyboardVisibility: createStore<boolean>(() => false),
+    /** The server that this phone reaches. Assign another phone's to connect the two. */
+    api: createMemoryApi(),
     isOffline: false,
     /** The next result of the file picker. Null is a cancellation, and an error is a denial. */
     pickedFile: null as PickedFile | Error | null,
@@ -58,7 +62,7 @@ export function createMemoryAdapters(device: MemoryDevice): Adapters {
       sendText: (text) => appendItem(device.sentTexts, text),
     },
     keyboard: { isVisible: keyboardVisibility.getState, subscribe: keyboardVisibility.subscribe },
-    httpClient: createHttpClient(),
+    httpClient: createHttpClient({ adapter: createMemoryApiAdapter(device.api) }),
     locale: device.locale,
     safeAreaInsets: null,
     createUuid: createSequentialUuid,

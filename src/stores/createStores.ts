@@ -4,6 +4,7 @@ import { createDraftStore } from './draftStore';
 import { createOverlayStore } from './overlayStore';
 import { createProjectStore } from './projectStore';
 import { createQuickCalcStore } from './quickCalcStore';
+import { createSessionStore } from './sessionStore';
 import { createSettingsStore } from './settingsStore';
 import { createSpaceTypeStore } from './spaceTypeStore';
 
@@ -16,6 +17,7 @@ export function createStores(services: Services) {
     settings: createSettingsStore(services),
     drafts: createDraftStore(services),
     quickCalc: createQuickCalcStore(services),
+    session: createSessionStore(services),
     overlays: createOverlayStore(),
   };
   let hasPurgedOrphans = false;
@@ -29,6 +31,7 @@ export function createStores(services: Services) {
       stores.settings.loadSettings(),
       stores.drafts.loadDrafts(keyIndex),
       stores.quickCalc.loadQuickCalc(),
+      stores.session.loadSession(),
     ]);
     // Only the first load purges: after it, an orphan can belong to a deletion that can be undone.
     if (hasPurgedOrphans) return;

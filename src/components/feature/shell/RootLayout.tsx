@@ -1,3 +1,4 @@
+import { QueryClientProvider } from '@tanstack/react-query';
 import { Stack } from 'expo-router';
 import DatabaseZap from 'lucide-react-native/icons/database-zap';
 import { useTranslation } from 'react-i18next';
@@ -12,6 +13,7 @@ import { DialogOutlet } from '@/components/ui/DialogOutlet';
 import { useHasOpenSheet } from '@/hooks/app/useOverlays';
 import { usePalette } from '@/hooks/app/usePalette';
 import { useStartup } from '@/hooks/app/useStartup';
+import { useAppQueryClient } from '@/hooks/sharing/useAppQueryClient';
 
 function RootNavigator() {
   const { t } = useTranslation();
@@ -47,12 +49,15 @@ function RootNavigator() {
 }
 
 export function RootLayout() {
+  const queryClient = useAppQueryClient();
   return (
     <GestureHandlerRootView>
       <KeyboardProvider>
         <ThemeRoot>
           <DialogOutlet>
-            <RootNavigator />
+            <QueryClientProvider client={queryClient}>
+              <RootNavigator />
+            </QueryClientProvider>
           </DialogOutlet>
         </ThemeRoot>
       </KeyboardProvider>

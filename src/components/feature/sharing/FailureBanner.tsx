@@ -1,0 +1,26 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+import type { ComponentProps } from 'react';
+
+import { Banner } from '@/components/ui/Banner';
+import { useAnnouncement } from '@/hooks/drawing/useAnnouncement';
+import { useFailureText } from '@/hooks/sharing/useFailureText';
+import type { ApiFailure } from '@/types/share.types';
+
+interface FailureBannerProps extends Pick<ComponentProps<typeof Banner>, 'actions'> {
+  failure: ApiFailure;
+}
+
+export function FailureBanner({ failure, actions }: FailureBannerProps) {
+  const describeFailure = useFailureText();
+  const text = describeFailure(failure);
+  useAnnouncement(text.title);
+  return (
+    <Banner
+      {...text}
+      tint="danger"
+      icon={failure.kind === 'connection' ? WifiOff : CircleAlert}
+      actions={actions}
+    />
+  );
+}

@@ -1,0 +1,82 @@
+import Eye from 'lucide-react-native/icons/eye';
+import Globe from 'lucide-react-native/icons/globe';
+import Unlink from 'lucide-react-native/icons/unlink';
+import { useTranslation } from 'react-i18next';
+
+import { ProjectLoader } from '@/components/feature/projects/ProjectLoader';
+import { Screen } from '@/components/shared/Screen';
+import { ScreenHeader } from '@/components/shared/ScreenHeader';
+import { ScreenScroll } from '@/components/shared/ScreenScroll';
+import { AppText } from '@/components/ui/AppText';
+import { Banner } from '@/components/ui/Banner';
+import { Button } from '@/components/ui/Button';
+import { ListGroup } from '@/components/ui/ListGroup';
+import { ListRow } from '@/components/ui/ListRow';
+import { useFormatter } from '@/hooks/app/useAppContext';
+import type { ProjectDetails } from '@/hooks/projects/useProject';
+import { useSessionEmail } from '@/hooks/sharing/useSession';
+import { useShareActions } from '@/hooks/sharing/useShareActions';
+import { formatHeadline } from '@/lib/sharing/shareSummary';
+
+import { LinkPanel } from './LinkPanel';
+import { ShareFooter } from './ShareFooter';
+import { ShareSummaryCard } from './ShareSummaryCard';
+
+function LoadedShareScreen({ details: { project, rooms, figures } }: { details: ProjectDetails }) {
+  const { t } = useTranslation('sharing');
+  const formatter = useFormatter();
+  const email = useSessionEmail();
+  const actions = useShareActions(project);
+  const { shareUrl, sharedTotal } = project;
+  const total = formatHeadline(project, figures, formatter);
+
+  return (
+    <Screen
+      header={<ScreenHeader title={t('title')} subtitle={project.name} />}
+      footer={<ShareFooter isShared={shareUrl !== null} actions={actions} />}
+    >
+      <ScreenScroll>
+        <ShareSummaryCard project={project} rooms={rooms} total={total} />
+        {actions.isOutdated && (
+          <Banner
+            tint="waste"
+            title={t('changed.title')}
+            message={
+              sharedTotal === total
+                ? t('changed.sameTotal')
+                : t('changed.differentTotal', { sharedTotal, total })
+            }
+            actions={[{ label: t('actions.update'), onPress: () => actions.runCommand('update') }]}
+          />
+        )}
+        {shareUrl === null ? (
+          <ListGroup>
+            <ListRow icon={Globe} label={t('benefits.browser')} />
+            <ListRow icon={Eye} label={t('benefits.contents')} />
+            <ListRow icon={Unlink} label={t('benefits.revocation')} />
+          </ListGroup>
+        ) : (
+          <LinkPanel url={shareUrl} actions={actions} />
+        )}
+        {email === undefined ? (
+          <Button
+            label={t('actions.signIn')}
+            variant="link"
+            size="small"
+            className="self-center"
+            isDisabled={actions.isPending}
+            onPress={() => void actions.requestSignIn()}
+          />
+        ) : (
+          <AppText variant="note" tone="muted" className="text-center">
+            {t('account.signedInAs', { email })}
+          </AppText>
+        )}
+      </ScreenScroll>
+    </Screen>
+  );
+}
+
+export function ShareScreen() {
+  return <ProjectLoader>{(details) => <LoadedShareScreen details={details} />}</ProjectLoader>;
+}

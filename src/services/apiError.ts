@@ -1,0 +1,36 @@
+import { isAxiosError } from 'axios';
+
+import type { ApiErrorKind, ApiFailure } from '@/types/share.types';
+
+const ERROR_KINDS_BY_STATUS: Partial<Record<number, ApiErrorKind>> = {
+  400: 'invalidRequest',
+  401: 'unauthorized',
+  403: 'forbidden',
+  404: 'notFound',
+  413: 'tooLarge',
+  429: 'rateLimited',
+};
+
+/** A request that was not sent, because the device is offline or has no session. */
+export class UnsentRequestError extends Error {
+  override readonly name = 'UnsentRequestError';
+  readonly kind: ApiErrorKind;
+
+  constructor(kind: 'connection' | 'unauthorized') {
+    super(`The request was not sent, kind is ${kind}`);
+    this.kind = kind;
+  }
+}
+
+/** An unexpected status and a malformed response body are both of kind `server`. */
+export function classifyApiError(error: unknown): ApiFailure {
+  if (error instanceof UnsentRequestError) return { kind: error.kind };
+  if (!isAxiosError(error)) return { kind: 'server' };
+  if (!error.response) return { kind: 'connection' };
+  const { status, headers } = error.response;
+  const retryAfterSeconds = Number(headers['retry-after']);
+  return {
+    kind: ERROR_KINDS_BY_STATUS[status] ?? 'server',
+    ...(retryAfterSeconds > 0 && { retryAfterSeconds }),
+  };
+}
