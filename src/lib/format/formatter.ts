@@ -1,7 +1,8 @@
 import { roundPriceForDisplay } from '@/lib/currency/currency';
 import { formatInchesText } from '@/lib/input/inchesText';
 import { convertLength, convertToFeetAndInches } from '@/lib/input/lengthInput';
-import { formatThicknessText, getThicknessUnit } from '@/lib/input/thicknessInput';
+import { formatThicknessText } from '@/lib/input/thicknessInput';
+import { isImperialUnit } from '@/lib/units/units';
 import { i18n } from '@/locales/i18n';
 import type { Currency } from '@/types/currency.types';
 import type { DeviceLocale } from '@/types/locale.types';
@@ -68,7 +69,9 @@ export function createFormatter(locale: DeviceLocale) {
     formatMoney: (amount: DecimalString, currency: Currency) =>
       formatMoney(amount, currency, languageTag),
     formatThickness: (thicknessMm: number, unit: Unit) =>
-      `${formatThicknessText(thicknessMm, unit, locale)} ${lengthUnits[getThicknessUnit(unit)]}`,
+      isImperialUnit(unit)
+        ? `${formatThicknessText(thicknessMm, unit, locale)} ${lengthUnits.in}`
+        : formatLength(thicknessMm, 'mm'),
     getAreaUnit: (unit: Unit) => areaUnits[unit],
     getCurrencySymbol: (currency: Currency) => getCurrencySymbol(currency, languageTag),
   };

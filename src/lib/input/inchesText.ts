@@ -7,7 +7,7 @@ import { formatDecimalText, normalizeDigits, parseDecimalText } from './decimalT
 /** The glyph at index `i` is `(i + 1) / 8`. */
 export const EIGHTH_GLYPHS = ['⅛', '¼', '⅜', '½', '⅝', '¾', '⅞'];
 
-const GLYPH = /[⅛¼⅜½⅝¾⅞]/;
+const TRAILING_GLYPH = /[⅛¼⅜½⅝¾⅞]$/;
 const FRACTION = /^(?:(\d+)[\s-]+)?(\d+)\s*[/⁄]\s*([1-9]\d*)$/;
 const INCH_MARK = /\s*(?:"|”|″|''|in\.?|inch(?:es)?)$/i;
 const FEET_AND_INCHES = /^([\d.,]+)\s*(?:['’′](?!['’′])|ft\.?|feet|foot)[\s-]*(.*)$/i;
@@ -16,7 +16,7 @@ const FEET_AND_INCHES = /^([\d.,]+)\s*(?:['’′](?!['’′])|ft\.?|feet|foot)
 export function parseInchesText(rawText: string, locale: DeviceLocale): ParseResult<Decimal> {
   const text = normalizeDigits(rawText)
     .replace(INCH_MARK, '')
-    .replace(GLYPH, (glyph) => ` ${EIGHTH_GLYPHS.indexOf(glyph) + 1}/8`)
+    .replace(TRAILING_GLYPH, (glyph) => ` ${EIGHTH_GLYPHS.indexOf(glyph) + 1}/8`)
     .trim();
   const [, integer = '0', numerator, denominator] = FRACTION.exec(text) ?? [];
   if (numerator === undefined || denominator === undefined) {

@@ -15,8 +15,10 @@ import { createNumberedRoomLabel, createUniqueRoomLabel } from './roomLabel';
 /** A new room supplies only the required fields. */
 type DraftSource = Pick<Room, 'id' | 'label' | 'inputUnit'> & Partial<Room>;
 
+/** An override that equals the default of the room's `spaceType` counts as copied, not typed. */
 export function createRoomDraft(
   room: DraftSource,
+  spaceType: SpaceType | null,
   project: Project,
   locale: DeviceLocale,
 ): RoomDraft {
@@ -40,8 +42,8 @@ export function createRoomDraft(
     priceUnit: room.priceOverrideUnit ?? project.displayUnit,
     buffer: createNumberInput(bufferOverride, locale),
     isLabelTyped: room.shapeKind !== undefined,
-    isPriceTyped: priceOverride !== null,
-    isBufferTyped: bufferOverride !== null,
+    isPriceTyped: priceOverride !== null && priceOverride !== getDefaultPrice(spaceType, project),
+    isBufferTyped: bufferOverride !== null && bufferOverride !== spaceType?.defaultBufferPct,
   };
 }
 
