@@ -85,3 +85,7 @@ export async function pressBackButton(device: MemoryDevice) {
   });
   await advanceTime();
 }
+
+/** The text of every element with `testID`, in the order of the tree. */
+export const getTexts = (testID: string) =>
+  screen.queryAllByTestId(testID).map(({ children }) => children[0]);

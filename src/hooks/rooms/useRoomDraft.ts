@@ -30,6 +30,7 @@ function useNewDraftFactory() {
     const inputUnit = rooms.at(-1)?.inputUnit ?? project.displayUnit;
     return createRoomDraft(
       { id: createUuid(), label: createNumberedRoomLabel(rooms), inputUnit },
+      null,
       project,
       locale,
     );
@@ -39,7 +40,7 @@ function useNewDraftFactory() {
 /** What the editor opens with. Null when `roomId` identifies neither a room nor a draft. */
 export function useInitialDraft(contents: ProjectContents, roomId: string): InitialDraft | null {
   const { locale } = useServices().adapters;
-  const { drafts } = useStores();
+  const { drafts, spaceTypes } = useStores();
   const createNewDraft = useNewDraftFactory();
   const [initialDraft] = useState(() => {
     if (roomId === NEW_ROOM_ID)
@@ -48,8 +49,9 @@ export function useInitialDraft(contents: ProjectContents, roomId: string): Init
     const draft = drafts.state.getState().recoveredDrafts.find(({ id }) => id === roomId);
     if (draft) return { draft, isNewRoom: !room, isRecovered: true };
     if (!room) return null;
+    const spaceType = spaceTypes.state.getState().spaceTypes.get(room.spaceTypeId ?? '') ?? null;
     return {
-      draft: createRoomDraft(room, contents.project, locale),
+      draft: createRoomDraft(room, spaceType, contents.project, locale),
       isNewRoom: false,
       isRecovered: false,
     };
