@@ -1,8 +1,10 @@
 import type { FlashListRef } from '@shopify/flash-list';
-import { useCallback, useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
+import { useEffect, useMemo, useRef, useState } from 'react';
 import { useSharedValue } from 'react-native-reanimated';
 
+import { useStores } from '@/hooks/app/useAppContext';
 import { useHaptics } from '@/hooks/app/useDevice';
+import { useFeedback } from '@/hooks/app/useFeedback';
 import { calculateScrollStep, findRowIndex } from '@/lib/rooms/reorder';
 import type { Room } from '@/types/room.types';
 
@@ -15,95 +17,87 @@ interface RoomDrag {
   /** The row's distance from the top of the viewport when the drag started. */
   startTopPx: number;
   heightPx: number;
-  isDropped: boolean;
 }
 
 export type DragControls = ReturnType<typeof useRoomReorder>['controls'];
 
 /** `obscuredHeightPx` is the height of the totals bar, which covers the end of the viewport. */
-export function useRoomReorder(
-  rooms: readonly Room[],
-  obscuredHeightPx: number,
-  onMove: (room: Room, targetIndex: number) => Promise<unknown>,
-) {
-  const listRef = useRef<FlashListRef<Room>>(null);
+export function useRoomReorder(rooms: readonly Room[], obscuredHeightPx: number) {
+  const { moveRoom } = useStores().projects;
+  const { runWrite } = useFeedback();
   const playHaptic = useHaptics();
+  const listRef = useRef<FlashListRef<Room>>(null);
   const fingerOffsetPx = useSharedValue(0);
+  // The ref is set while the finger is down. The state outlasts it until the new order renders.
+  const activeDragRef = useRef<RoomDrag>(null);
   const [drag, setDrag] = useState<RoomDrag | null>(null);
 
-  const startDrag = useCallback(
-    (sourceIndex: number) => {
+  const controls = useMemo(() => {
+    function startDrag(sourceIndex: number) {
       const list = listRef.current;
       const layout = list?.getLayout(sourceIndex);
       const room = rooms[sourceIndex];
       if (!list || !layout || !room) return;
       const startTopPx = layout.y + list.getFirstItemOffset() - list.getAbsoluteLastScrollOffset();
-      playHaptic('impact');
-      setDrag({
+      activeDragRef.current = {
         rooms,
         room,
         sourceIndex,
         targetIndex: sourceIndex,
         startTopPx,
         heightPx: layout.height,
-        isDropped: false,
-      });
-    },
-    [playHaptic, rooms],
-  );
-
-  const endDrag = useCallback((isCompleted: boolean) => {
-    setDrag((current) =>
-      current && isCompleted && current.targetIndex !== current.sourceIndex
-        ? { ...current, isDropped: true }
-        : null,
-    );
-  }, []);
-
-  const updateDrag = useEffectEvent(() => {
-    const list = listRef.current;
-    if (!list || !drag) return;
-    const centerPx = drag.startTopPx + fingerOffsetPx.get() + drag.heightPx / 2;
-    const scrollOffsetPx = list.getAbsoluteLastScrollOffset();
-    const getRowTop = (rowIndex: number) =>
-      (list.getLayout(rowIndex)?.y ?? 0) + list.getFirstItemOffset();
-    const targetIndex = findRowIndex(
-      centerPx + scrollOffsetPx,
-      drag.targetIndex,
-      rooms.length,
-      getRowTop,
-    );
-    if (targetIndex !== drag.targetIndex) {
-      playHaptic('selection');
-      setDrag((current) => current && { ...current, targetIndex });
+      };
+      setDrag(activeDragRef.current);
+      playHaptic('impact');
     }
-    const stepPx = calculateScrollStep(centerPx, list.getWindowSize().height - obscuredHeightPx);
-    if (stepPx !== 0)
-      list.scrollToOffset({ offset: Math.max(0, scrollOffsetPx + stepPx), animated: false });
-  });
 
-  const isDragging = drag?.isDropped === false;
+    function endDrag(isCompleted: boolean) {
+      const endedDrag = activeDragRef.current;
+      activeDragRef.current = null;
+      if (!endedDrag || !isCompleted || endedDrag.targetIndex === endedDrag.sourceIndex) {
+        setDrag(null);
+        return;
+      }
+      const { room, targetIndex } = endedDrag;
+      void runWrite(() =>
+        moveRoom(room.projectId, room.id, targetIndex).finally(() => setDrag(null)),
+      );
+    }
+
+    return { fingerOffsetPx, startDrag, endDrag };
+  }, [fingerOffsetPx, moveRoom, playHaptic, rooms, runWrite]);
+
+  const isDragging = drag !== null;
   useEffect(() => {
     if (!isDragging) return;
     // A frame loop, because the list must keep scrolling while the finger rests at an edge.
-    let frameId = requestAnimationFrame(function runFrame() {
-      updateDrag();
-      frameId = requestAnimationFrame(runFrame);
+    let frameId = requestAnimationFrame(function updateDrag() {
+      frameId = requestAnimationFrame(updateDrag);
+      const list = listRef.current;
+      const activeDrag = activeDragRef.current;
+      if (!list || !activeDrag) return;
+
+      const centerPx = activeDrag.startTopPx + fingerOffsetPx.get() + activeDrag.heightPx / 2;
+      const scrollOffsetPx = list.getAbsoluteLastScrollOffset();
+      const stepPx = calculateScrollStep(centerPx, list.getWindowSize().height - obscuredHeightPx);
+      if (stepPx !== 0)
+        list.scrollToOffset({ offset: Math.max(0, scrollOffsetPx + stepPx), animated: false });
+
+      const getRowTop = (rowIndex: number) =>
+        (list.getLayout(rowIndex)?.y ?? 0) + list.getFirstItemOffset();
+      const targetIndex = findRowIndex(
+        centerPx + scrollOffsetPx,
+        activeDrag.targetIndex,
+        activeDrag.rooms.length,
+        getRowTop,
+      );
+      if (targetIndex === activeDrag.targetIndex) return;
+      activeDragRef.current = { ...activeDrag, targetIndex };
+      setDrag(activeDragRef.current);
+      playHaptic('selection');
     });
     return () => cancelAnimationFrame(frameId);
-  }, [isDragging]);
+  }, [fingerOffsetPx, isDragging, obscuredHeightPx, playHaptic]);
 
-  const commitDrop = useEffectEvent(() => {
-    if (drag) void onMove(drag.room, drag.targetIndex).then(() => setDrag(null));
-  });
-  const isDropped = drag?.isDropped === true;
-  useEffect(() => {
-    if (isDropped) commitDrop();
-  }, [isDropped]);
-
-  const controls = useMemo(
-    () => ({ fingerOffsetPx, startDrag, endDrag }),
-    [endDrag, fingerOffsetPx, startDrag],
-  );
   return { listRef, drag: drag?.rooms === rooms ? drag : null, controls };
 }

@@ -4,7 +4,6 @@ import { View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
 import type { ProjectDetails } from '@/hooks/projects/useProject';
-import { useRoomActions } from '@/hooks/rooms/useRoomActions';
 import { useRoomReorder } from '@/hooks/rooms/useRoomReorder';
 import { getShiftDirection } from '@/lib/rooms/reorder';
 import { GUTTER_PX, RADII_PX, SHADOWS } from '@/theme/tokens';
@@ -37,8 +36,7 @@ export const RoomList = memo(function RoomList({
   onOpenMenu,
 }: RoomListProps) {
   const { project, rooms } = details;
-  const { moveRoom } = useRoomActions(details);
-  const { listRef, drag, controls } = useRoomReorder(rooms, bottomInsetPx, moveRoom);
+  const { listRef, drag, controls } = useRoomReorder(rooms, bottomInsetPx);
   const { fingerOffsetPx } = controls;
   const fingerStyle = useAnimatedStyle(() => ({
     transform: [{ translateY: fingerOffsetPx.get() }],
