@@ -19,6 +19,27 @@ export function createProjectActions(context: ProjectActionContext) {
     setProject(context, project);
   }
 
+  /**
+   * Idempotent, so that a retry after a failed write adds no duplicate. The state changes once,
+   * and then holds every project that was written.
+   */
+  function addProjects(contentsList: readonly ProjectContents[], onProjectWritten?: () => void) {
+    return enqueueTask(async () => {
+      const projects = new Map(state.getState().projects);
+      const roomLists = new Map(state.getState().roomLists);
+      try {
+        for (const { project, rooms } of contentsList) {
+          await service.writeProject(project, rooms);
+          projects.set(project.id, project);
+          roomLists.set(project.id, { rooms, unreadableRooms: [] });
+          onProjectWritten?.();
+        }
+      } finally {
+        state.setState({ projects, roomLists });
+      }
+    });
+  }
+
   return {
     loadProjects: (keyIndex: KeyIndex) =>
       enqueueTask(async () => {
@@ -38,12 +59,8 @@ export function createProjectActions(context: ProjectActionContext) {
         return loadedProjects;
       }),
 
-    /** Idempotent, so that a retry after a failed write adds no duplicate. */
-    addProject: ({ project, rooms }: ProjectContents) =>
-      enqueueTask(async () => {
-        await service.writeProject(project, rooms);
-        setProject(context, project, { rooms, unreadableRooms: [] });
-      }),
+    addProjects,
+    addProject: (contents: ProjectContents) => addProjects([contents]),
 
     updateProject: (projectId: string, changes: Partial<ProjectFields>) =>
       enqueueTask(async () =>

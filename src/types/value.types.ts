@@ -12,7 +12,10 @@ export const areaBasisSchema = z.enum(AREA_BASES);
 export const lengthMmSchema = z.number().positive().max(MAX_LENGTH_MM);
 
 /** Prices and percentages are strings, so that they never pass through binary floating point. */
-export const decimalStringSchema = z.string().regex(/^\d+(\.\d+)?$/);
+export const decimalStringSchema = z
+  .string()
+  .max(60)
+  .regex(/^\d+(\.\d+)?$/);
 export const bufferPctSchema = decimalStringSchema.refine((pct) => Number(pct) <= MAX_BUFFER_PCT);
 export const loadFactorPctSchema = decimalStringSchema.refine(
   (pct) => Number(pct) <= MAX_LOAD_FACTOR_PCT,

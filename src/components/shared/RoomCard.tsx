@@ -8,7 +8,7 @@ import { Tag } from '@/components/ui/Tag';
 import { Touchable } from '@/components/ui/Touchable';
 import { useFormatter } from '@/hooks/app/useAppContext';
 import { useIsNarrowScreen } from '@/hooks/app/useDevice';
-import { calculateRoomEstimate, getEffectivePrice } from '@/lib/estimate/estimate';
+import { calculateRoomEstimate, hasRoomPrice } from '@/lib/estimate/estimate';
 import { convertArea } from '@/lib/estimate/figures';
 import type { Pricing } from '@/types/project.types';
 import type { Room } from '@/types/room.types';
@@ -31,10 +31,7 @@ export function RoomCard({ pricing, room, spaceTypeName, onPress, trailing }: Ro
   const isNarrowScreen = useIsNarrowScreen();
   const { displayUnit, currency } = pricing;
   const estimate = calculateRoomEstimate(pricing, room);
-  const cost =
-    Number(getEffectivePrice(pricing, room)) > 0 || room.priceOverride !== null
-      ? formatMoney(estimate.cost.toFixed(), currency)
-      : '';
+  const cost = hasRoomPrice(pricing, room) ? formatMoney(estimate.cost.toFixed(), currency) : '';
   const netArea = formatNumber(convertArea(estimate.netAreaMm2, displayUnit));
   const gross = `${t('basis.name.gross')} ${formatArea(convertArea(estimate.grossAreaMm2, displayUnit), displayUnit)}`;
   const dimensions = formatDimensions(room, room.inputUnit);

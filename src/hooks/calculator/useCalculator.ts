@@ -35,11 +35,9 @@ export function useCalculator() {
   const [initialValues] = useState(() =>
     createCalculatorValues(state.getState().quickCalc, settings, locale),
   );
-  const schema = calculatorValuesSchema.transform((input, context) => {
-    const result = parseCalculation(input, settings, locale);
-    if (!result) context.addIssue('length, width, price and buffer must all be valid');
-    return result ?? z.NEVER;
-  });
+  const schema = calculatorValuesSchema
+    .transform((input) => parseCalculation(input, settings, locale))
+    .pipe(z.custom<Calculation>((result) => result !== null));
   const { values, isDirty, isSubmitted, updateValues, submitForm } = useSchemaForm(
     schema,
     initialValues,

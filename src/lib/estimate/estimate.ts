@@ -59,6 +59,11 @@ export function getEffectivePrice(pricing: Pricing, room: MeasuredRoom): Decimal
   return room.priceOverride ?? pricing.pricePerUnit;
 }
 
+/** A price override of 0 counts: the room is free of charge, not unpriced. */
+export function hasRoomPrice(pricing: Pricing, room: MeasuredRoom): boolean {
+  return room.priceOverride !== null || Number(pricing.pricePerUnit) > 0;
+}
+
 export function getEffectiveBuffer(pricing: Pricing, room: MeasuredRoom): DecimalString {
   return room.bufferOverride ?? pricing.bufferPct;
 }

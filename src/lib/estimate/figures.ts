@@ -17,6 +17,7 @@ export interface Figures {
   baseCost: DecimalString;
   wasteCost: DecimalString;
   cost: DecimalString;
+  /** False when nothing has a price, in which case screens lead with the area. */
   hasCost: boolean;
   /** Waste as a fraction of the quantity, from 0 to 1. Used only to draw bars. */
   wasteFraction: number;
@@ -48,7 +49,7 @@ export function calculateFigures(pricing: Pricing, estimate: Estimate): Figures 
     baseCost: padToMinorUnits(estimate.baseCost.toFixed(), currency),
     wasteCost: padToMinorUnits(estimate.cost.minus(estimate.baseCost).toFixed(), currency),
     cost: padToMinorUnits(estimate.cost.toFixed(), currency),
-    hasCost: !estimate.cost.isZero(),
+    hasCost: !estimate.cost.isZero() || Number(pricing.pricePerUnit) > 0,
     wasteFraction: quantity.isZero() ? 0 : wasteArea.toNumber() / quantity.toNumber(),
   };
 }

@@ -1,10 +1,13 @@
-import * as z from 'zod';
-
 import { padToMinorUnits, roundPriceForDisplay } from '@/lib/currency/currency';
 import type { Currency } from '@/types/currency.types';
 import { numberInputSchema, type NumberInput, type ParseResult } from '@/types/input.types';
 import type { DeviceLocale } from '@/types/locale.types';
-import { MAX_BUFFER_PCT, MAX_LOAD_FACTOR_PCT, type DecimalString } from '@/types/value.types';
+import {
+  decimalStringSchema,
+  MAX_BUFFER_PCT,
+  MAX_LOAD_FACTOR_PCT,
+  type DecimalString,
+} from '@/types/value.types';
 
 import { formatDecimalText, parseDecimalText } from './decimalText';
 
@@ -53,12 +56,9 @@ export function parseNumberInput(
 
 /** `parseNumberInput` as a schema for forms. */
 export function createNumberFieldSchema(kind: NumberKind, locale: DeviceLocale) {
-  return numberInputSchema.transform((input, context) => {
-    const { value, problem } = parseNumberInput(input, kind, locale);
-    if (!problem) return value;
-    context.addIssue(problem.code);
-    return z.NEVER;
-  });
+  return numberInputSchema
+    .transform((input): unknown => parseNumberInput(input, kind, locale).value)
+    .pipe(decimalStringSchema.nullable());
 }
 
 /** A blank field is 0. Returns null for invalid text. */

@@ -89,8 +89,7 @@ export function TotalsCard({
 }: TotalsCardProps) {
   const { t } = useTranslation();
   const { formatMoney, formatNumber, getAreaUnit } = useFormatter();
-  const hasPrice = figures.hasCost || Number(pricing.pricePerUnit) > 0;
-  const headline = hasPrice
+  const headline = figures.hasCost
     ? { label: t('totals.cost'), value: formatMoney(figures.cost, pricing.currency) }
     : {
         label: t(`basis.area.${pricing.areaBasis}`),
@@ -119,7 +118,7 @@ export function TotalsCard({
         </Pressable>
         {aside}
       </View>
-      {!hasPrice && onAddPrice && (
+      {!figures.hasCost && onAddPrice && (
         <Touchable
           label={t('totals.addPrice')}
           onPress={onAddPrice}
