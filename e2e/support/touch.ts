@@ -8,6 +8,8 @@ export interface PagePoint {
 
 export const LONG_PRESS_MS = 800;
 const MOVE_STEP_COUNT = 12;
+/** A finger that lifts while it moves starts a fling, and Chromium then swallows the next tap. */
+const RELEASE_DELAY_MS = 150;
 
 /** Puts fingers on the screen. Playwright's own touch API can only tap. */
 export async function pressFingers(page: Page, ...startPoints: PagePoint[]) {
@@ -34,6 +36,7 @@ export async function pressFingers(page: Page, ...startPoints: PagePoint[]) {
     },
 
     async release() {
+      await page.waitForTimeout(RELEASE_DELAY_MS);
       await sendTouches('touchEnd', []);
       await session.detach();
     },

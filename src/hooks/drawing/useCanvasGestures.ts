@@ -53,6 +53,20 @@ function createPanGesture({ dispatch, dispatchOnNextFrame }: DrawingEditor) {
     .onEnd((_, isCompleted) => dispatch(isCompleted ? finishDrag : cancelGesture));
 }
 
+function createPinchGesture({ dispatchOnNextFrame }: DrawingEditor) {
+  // Touch positions are relative to the canvas on every platform, which `focalX` is not.
+  const touches = { center: { xPx: 0, yPx: 0 } };
+  return Gesture.Pinch()
+    .runOnJS(true)
+    .onTouchesMove(({ allTouches: [first, second] }) => {
+      if (!first || !second) return;
+      touches.center = { xPx: (first.x + second.x) / 2, yPx: (first.y + second.y) / 2 };
+    })
+    .onChange(({ scaleChange }) =>
+      dispatchOnNextFrame((state) => zoomView(state, scaleChange, touches.center)),
+    );
+}
+
 /** The callbacks run on the JavaScript thread, where the editor state and the geometry are. */
 function createCanvasGesture(editor: DrawingEditor, onRelease: (point: ScreenPoint) => void) {
   const tap = Gesture.Tap()
@@ -72,15 +86,10 @@ function createCanvasGesture(editor: DrawingEditor, onRelease: (point: ScreenPoi
       if (isCompleted) onRelease(getTouchPoint(event));
       else editor.dispatch(cancelHold);
     });
-  const pinch = Gesture.Pinch()
-    .withTestId('canvas-pinch')
-    .runOnJS(true)
-    .onChange(({ scaleChange, focalX, focalY }) =>
-      editor.dispatchOnNextFrame((state) =>
-        zoomView(state, scaleChange, { xPx: focalX, yPx: focalY }),
-      ),
-    );
-  return Gesture.Race(tap, Gesture.Simultaneous(hold, createPanGesture(editor), pinch));
+  return Gesture.Race(
+    tap,
+    Gesture.Simultaneous(hold, createPanGesture(editor), createPinchGesture(editor)),
+  );
 }
 
 export function useCanvasGestures(editor: DrawingEditor) {

@@ -2,7 +2,7 @@ import type { Drawing } from '@/types/drawing.types';
 import { buildVertices } from '@dev/testing/builders';
 
 import { addVertex, nudgeSelectedVertex, selectNextVertex, undoEdit } from './editorCommands';
-import { createEditorState, getSelectedVertex, type EditorState } from './editorState';
+import { createEditorState, getActiveVertex, type EditorState } from './editorState';
 import { panView, resizeCanvas, zoomView } from './editorView';
 import { EMPTY_DRAWING } from './edits';
 import { openLengthEntry } from './lengthEntry';
@@ -14,12 +14,12 @@ function buildState(drawing: Drawing = createTemplateDrawing('lShape', 'm')): Ed
 
 describe('addVertex', () => {
   it('splits the longest side when no vertex is selected', () => {
-    expect(getSelectedVertex(addVertex(buildState()))).toEqual({ xMm: 3000, yMm: 0 });
+    expect(getActiveVertex(addVertex(buildState()))).toEqual({ xMm: 3000, yMm: 0 });
   });
 
   it('splits the side after the selected vertex', () => {
     const state = addVertex({ ...buildState(), selectedVertexIndex: 5 });
-    expect(getSelectedVertex(state)).toEqual({ xMm: 0, yMm: 2000 });
+    expect(getActiveVertex(state)).toEqual({ xMm: 0, yMm: 2000 });
   });
 
   it('builds a square on a blank canvas', () => {
@@ -38,7 +38,7 @@ describe('addVertex', () => {
 
 it('nudges the selected vertex by one grid step', () => {
   const state = nudgeSelectedVertex(selectNextVertex(buildState()), { x: 0, y: -1 });
-  expect(getSelectedVertex(state)).toEqual({ xMm: 0, yMm: -500 });
+  expect(getActiveVertex(state)).toEqual({ xMm: 0, yMm: -500 });
 });
 
 it('clears the selection on undo, because the vertex may no longer exist', () => {

@@ -10,7 +10,7 @@ import {
 import type { Drawing } from '@/types/drawing.types';
 import { MAX_VERTEX_COUNT, type Vertex } from '@/types/room.types';
 
-import { commitDrawing, getSelectedVertex, type EditorState } from './editorState';
+import { commitDrawing, getActiveVertex, type EditorState } from './editorState';
 import { fitView, revealSelectedVertex, updateView } from './editorView';
 import { deleteVertex, flipDrawing, insertVertex, moveVertex, rotateDrawing } from './edits';
 import { redoHistory, undoHistory, type History } from './history';
@@ -63,7 +63,7 @@ export function clearSelection(state: EditorState): EditorState {
 /** Moves the selected vertex by one grid step. */
 export function nudgeSelectedVertex(state: EditorState, direction: Direction): EditorState {
   const { history, selectedVertexIndex, unit, viewport } = state;
-  const vertex = getSelectedVertex(state);
+  const vertex = getActiveVertex(state);
   if (!vertex || selectedVertexIndex === null) return state;
   const position = translateVertex(vertex, direction, getGridStep(unit, viewport));
   const drawing = moveVertex(history.present, selectedVertexIndex, position);

@@ -3,10 +3,10 @@ import { calculateDistance } from '@/lib/geometry/outline';
 import type { Drawing } from '@/types/drawing.types';
 import { MIN_VERTEX_COUNT, type Vertex } from '@/types/room.types';
 
-import { appendVertex, clearSelection, deleteSelectedVertex, splitSide } from './editorCommands';
+import { appendVertex, clearSelection, splitSide } from './editorCommands';
 import { commitDrawing, type EditorState, type VertexGesture } from './editorState';
 import { panView } from './editorView';
-import { moveVertex, roundVertex } from './edits';
+import { deleteVertex, moveVertex, roundVertex } from './edits';
 import { findTouchedVertex, type TouchTarget } from './hitTesting';
 import { openLengthEntry } from './lengthEntry';
 import { snapVertex } from './snapping';
@@ -36,7 +36,9 @@ export function releasePress(
   point: ScreenPoint,
   target: TouchTarget | null,
 ): EditorState {
-  if (state.gesture?.kind === 'hold') return deleteSelectedVertex(state);
+  if (state.gesture?.kind === 'hold') {
+    return commitDrawing(state, deleteVertex(state.history.present, state.gesture.vertexIndex));
+  }
   if (target?.kind === 'vertex') return tapVertex(state, target.vertexIndex);
   if (target?.kind === 'side') return openLengthEntry(state, target.sideIndex);
   if (!state.history.present.isClosed) {
@@ -47,14 +49,14 @@ export function releasePress(
   return splitSide(state, sideIndex, placeVertex(state, point, [sideIndex, sideIndex + 1]));
 }
 
-function grabVertex(state: EditorState, point: ScreenPoint, gesture: VertexGesture): EditorState {
-  const vertexIndex = findTouchedVertex(state.history.present, state.viewport, point);
-  if (vertexIndex === null || state.lengthEntry) return state;
-  return { ...state, selectedVertexIndex: vertexIndex, gesture, viewTarget: null };
+function findGrabbedVertex(state: EditorState, point: ScreenPoint): number | null {
+  return state.lengthEntry ? null : findTouchedVertex(state.history.present, state.viewport, point);
 }
 
 export function startHold(state: EditorState, point: ScreenPoint): EditorState {
-  return state.gesture ? state : grabVertex(state, point, { kind: 'hold' });
+  const vertexIndex = findGrabbedVertex(state, point);
+  if (vertexIndex === null || state.gesture) return state;
+  return { ...state, gesture: { kind: 'hold', vertexIndex } };
 }
 
 export function cancelHold(state: EditorState): EditorState {
@@ -63,11 +65,14 @@ export function cancelHold(state: EditorState): EditorState {
 
 /** Starts to drag the vertex under `touchStart`, which replaces a hold. Elsewhere the drag pans. */
 export function startDrag(state: EditorState, touchStart: ScreenPoint): EditorState {
-  return grabVertex(state, touchStart, {
-    kind: 'drag',
-    touchStart,
-    preview: state.history.present,
-  });
+  const vertexIndex = findGrabbedVertex(state, touchStart);
+  if (vertexIndex === null) return state;
+  const preview = state.history.present;
+  return {
+    ...state,
+    viewTarget: null,
+    gesture: { kind: 'drag', vertexIndex, touchStart, preview },
+  };
 }
 
 /** `change` is the movement since the previous update. */
@@ -76,8 +81,9 @@ export function updateDrag(
   point: ScreenPoint,
   change: ScreenPoint,
 ): EditorState {
-  const { gesture, history, selectedVertexIndex: vertexIndex } = state;
-  if (gesture?.kind !== 'drag' || vertexIndex === null) return panView(state, change);
+  const { gesture, history } = state;
+  if (gesture?.kind !== 'drag') return panView(state, change);
+  const { vertexIndex } = gesture;
 
   // The vertex keeps its offset from the finger, so that it does not jump when it is grabbed.
   const start = toScreenPoint(state.viewport, getCyclicItem(history.present.vertices, vertexIndex));
@@ -99,8 +105,9 @@ function hasVertexAt(drawing: Drawing, vertexIndex: number, position: Vertex): b
 
 /** Records the whole drag as one undo step, unless the vertex is back where it started. */
 export function finishDrag(state: EditorState): EditorState {
-  const { gesture, history, selectedVertexIndex: vertexIndex } = state;
-  if (gesture?.kind !== 'drag' || vertexIndex === null) return state;
+  const { gesture, history } = state;
+  if (gesture?.kind !== 'drag') return state;
+  const { vertexIndex } = gesture;
   const startPosition = getCyclicItem(history.present.vertices, vertexIndex);
   if (hasVertexAt(gesture.preview, vertexIndex, startPosition)) return cancelGesture(state);
   return commitDrawing(state, gesture.preview, vertexIndex);

@@ -6,9 +6,10 @@ import type { Unit } from '@/types/value.types';
 import { createHistory, pushHistory, type History } from './history';
 import type { ScreenPoint, Size, Viewport } from './viewport';
 
-/** A finger on the selected vertex. Releasing a hold deletes it, and releasing a drag moves it. */
-export type VertexGesture =
-  { kind: 'hold' } | { kind: 'drag'; touchStart: ScreenPoint; preview: Drawing };
+/** A finger on a vertex. Releasing a hold deletes the vertex, and releasing a drag moves it. */
+type VertexGesture =
+  | { kind: 'hold'; vertexIndex: number }
+  | { kind: 'drag'; vertexIndex: number; touchStart: ScreenPoint; preview: Drawing };
 
 export interface LengthEntry {
   sideIndex: number;
@@ -53,9 +54,14 @@ export function getVisibleDrawing({ gesture, history }: EditorState): Drawing {
   return gesture?.kind === 'drag' ? gesture.preview : history.present;
 }
 
-export function getSelectedVertex(state: EditorState): Vertex | undefined {
-  if (state.selectedVertexIndex === null) return undefined;
-  return getVisibleDrawing(state).vertices[state.selectedVertexIndex];
+/** The vertex under the finger, or else the selected one. */
+export function getActiveVertexIndex(state: EditorState): number | null {
+  return state.gesture?.vertexIndex ?? state.selectedVertexIndex;
+}
+
+export function getActiveVertex(state: EditorState): Vertex | undefined {
+  const vertexIndex = getActiveVertexIndex(state);
+  return vertexIndex === null ? undefined : getVisibleDrawing(state).vertices[vertexIndex];
 }
 
 /** Records `drawing` as one undo step. */

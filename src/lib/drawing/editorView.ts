@@ -1,7 +1,7 @@
 import { calculateBounds, calculateMidpoint, getEdge, type Bounds } from '@/lib/geometry/outline';
 import type { Vertex } from '@/types/room.types';
 
-import { getSelectedVertex, type EditorState } from './editorState';
+import { getActiveVertex, type EditorState } from './editorState';
 import { createTemplateDrawing } from './templates';
 import {
   anchorViewport,
@@ -81,7 +81,7 @@ export function zoomView(
 ): EditorState {
   const { canvasSize, viewport } = state;
   if (!canvasSize) return state;
-  const vertex = getSelectedVertex(state);
+  const vertex = getActiveVertex(state);
   const defaultPoint = vertex
     ? toScreenPoint(viewport, vertex)
     : calculateContentCenter(canvasSize, getInsets(state));
@@ -101,7 +101,7 @@ export function isOutlineVisible({ history, viewport, canvasSize }: EditorState)
 /** Centres the selected vertex if it is off the canvas. */
 export function revealSelectedVertex(state: EditorState): EditorState {
   const { canvasSize, viewport } = state;
-  const vertex = getSelectedVertex(state);
+  const vertex = getActiveVertex(state);
   if (!vertex || !canvasSize || isPointVisible(toScreenPoint(viewport, vertex), canvasSize))
     return state;
   return centerView({ ...state, viewTarget: null }, canvasSize, vertex);

@@ -16,17 +16,18 @@ export function listSideLetters(sideIndexes: readonly number[]): string {
 
 /** Names the other sides that a typed length changes. */
 export function describeSideChange(
-  { drawing, resizedSideIndexes }: SideLengthChange,
+  { drawing, resizedSideIndexes, turnedSideIndex }: SideLengthChange,
   unit: Unit,
   { formatLength }: Formatter,
 ): string {
-  const [sideIndex] = resizedSideIndexes;
+  const sideIndex = turnedSideIndex ?? resizedSideIndexes[0];
   if (sideIndex === undefined) return t('entry.noOtherChange');
   if (resizedSideIndexes.length > 1) {
     return t('entry.sidesChange', { sides: listSideLetters(resizedSideIndexes) });
   }
   const length = formatLength(getSideLength(drawing, sideIndex), unit);
-  return t('entry.sideChange', { side: getSideLetter(sideIndex), length });
+  const messageKey = turnedSideIndex === null ? 'entry.sideChange' : 'entry.sideTurn';
+  return t(messageKey, { side: getSideLetter(sideIndex), length });
 }
 
 /** States a side's length and where that length came from. */

@@ -27,7 +27,8 @@ it('centres a label on its side', () => {
 });
 
 it('moves a label outside when it would cover the vertices of its side', () => {
-  expect(layoutLabels(0.01)[0].center).toEqual({ xPx: 125, yPx: 78 });
+  const topLabel = layoutLabels(0.01).find(({ sideIndex }) => sideIndex === 0);
+  expect(topLabel.center).toEqual({ xPx: 125, yPx: 78 });
 });
 
 it('hides the labels of sides that are too short on screen', () => {

@@ -107,6 +107,10 @@ describe('without a parallel side', () => {
     expect(typeLengths(DRAWINGS.line, [10_000]).vertices[1]).toEqual({ xMm: 6000, yMm: 8000 });
   });
 
+  it('reports the side whose angle changes', () => {
+    expect(setSideLength(DRAWINGS.rightTriangle, 0, 6000).turnedSideIndex).toBe(1);
+  });
+
   it('overwrites the next side when the lengths cannot form a triangle', () => {
     const drawing = typeLengths(DRAWINGS.triangle, [3000, 4000]);
     expect(setSideLength(drawing, 2, 9000).overwrittenSideIndexes).toEqual([0]);

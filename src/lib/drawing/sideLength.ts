@@ -4,7 +4,12 @@ import type { Drawing } from '@/types/drawing.types';
 import type { Vertex } from '@/types/room.types';
 
 import { getSideLength, isSideResized } from './edits';
-import { findParallelSides, listFollowingSides } from './parallelSides';
+import {
+  areParallel,
+  findParallelSides,
+  getSideDirection,
+  listFollowingSides,
+} from './parallelSides';
 import {
   pivotEndVertex,
   shiftVerticesBetween,
@@ -17,6 +22,8 @@ export interface SideLengthChange {
   drawing: Drawing;
   /** The other sides whose length changes. */
   resizedSideIndexes: number[];
+  /** The side whose direction changes. Null when every angle is kept. */
+  turnedSideIndex: number | null;
   /** The resized sides whose length the user had typed. These need the user's confirmation. */
   overwrittenSideIndexes: number[];
 }
@@ -59,6 +66,10 @@ function describeChange(
   const resizedSideIndexes = listFollowingSides(drawing, sideIndex)
     .filter((index) => isSideResized(drawing, vertices, index))
     .sort((left, right) => left - right);
+  const turnedSideIndex = listFollowingSides(drawing, sideIndex).find(
+    (index) =>
+      !areParallel(getSideDirection(drawing, index), getSideDirection({ vertices }, index)),
+  );
   const keptSideIndexes = drawing.typedSideIndexes.filter(
     (index) => index !== sideIndex && !resizedSideIndexes.includes(index),
   );
@@ -70,6 +81,7 @@ function describeChange(
       isClosed: drawing.isClosed || sideIndex === vertices.length - 1,
     },
     resizedSideIndexes,
+    turnedSideIndex: turnedSideIndex ?? null,
     overwrittenSideIndexes: resizedSideIndexes.filter((index) =>
       drawing.typedSideIndexes.includes(index),
     ),

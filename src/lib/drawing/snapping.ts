@@ -9,15 +9,15 @@ const MIN_GRID_SPACING_PX = 13;
 /** Less than the grid spacing, so that the grid line beside a neighbour stays reachable. */
 const ALIGNMENT_DISTANCE_PX = 9;
 
-const METRIC_STEPS_MM = [10, 50, 100, 500, 1000, 5000, 10_000, 50_000, 100_000, 500_000];
+const METRIC_STEPS_MM = [10, 100, 1000, 10_000, 100_000].flatMap((mm) => [mm, 2 * mm, 5 * mm]);
 const INCH_STEPS = [0.5, 1, 3, 6];
-const FOOT_STEPS = [1, 2, 5, 10, 50, 100, 500];
-const YARD_STEPS = [0.01, 0.05, 0.1, 0.5, 1, 5, 10, 50, 100, 500];
+const WHOLE_STEPS = [1, 2, 5, 10, 20, 50, 100, 200, 500];
+const YARD_STEPS = [0.01, 0.05, 0.1, 0.25, 0.5, ...WHOLE_STEPS];
 
 const GRID_STEPS_MM: Record<Unit, readonly number[]> = {
   ftin: [
     ...INCH_STEPS.map((inches) => inches * MM_PER_INCH),
-    ...FOOT_STEPS.map((feet) => feet * MM_PER_UNIT.ftin),
+    ...WHOLE_STEPS.map((feet) => feet * MM_PER_UNIT.ftin),
   ],
   yd: YARD_STEPS.map((yards) => yards * MM_PER_UNIT.yd),
   m: METRIC_STEPS_MM,

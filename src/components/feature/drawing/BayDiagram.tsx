@@ -4,7 +4,6 @@ import { G } from 'react-native-svg';
 import { DimensionLabel } from '@/components/shared/plan/DimensionLabel';
 import { PlanShape } from '@/components/shared/plan/PlanShape';
 import { PlanSurface } from '@/components/shared/plan/PlanSurface';
-import type { BayMeasurement } from '@/lib/drawing/bayForm';
 import { createBayDrawing } from '@/lib/drawing/templates';
 import { fitViewport, toScreenPoint } from '@/lib/drawing/viewport';
 
@@ -28,7 +27,7 @@ const LABELS = [
 ] as const;
 
 /** Shows where each measurement of a bay is taken. */
-export function BayDiagram({ activeMeasurement }: { activeMeasurement: BayMeasurement | null }) {
+export function BayDiagram() {
   const { t } = useTranslation('drawing');
   return (
     <PlanSurface className="h-40 rounded-card" description={t('bay.description')}>
@@ -44,7 +43,6 @@ export function BayDiagram({ activeMeasurement }: { activeMeasurement: BayMeasur
                 center={toScreenPoint(viewport, center)}
                 angleDeg={angleDeg}
                 lineLengthPx={lengthMm * viewport.pixelsPerMm}
-                variant={measurement === activeMeasurement ? 'active' : 'plain'}
               />
             ))}
           </G>

@@ -8,6 +8,7 @@ import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Sheet } from '@/components/ui/Sheet';
 import { useFormatter } from '@/hooks/app/useAppContext';
+import { useIsKeyboardVisible } from '@/hooks/app/useDevice';
 import { useSchemaForm } from '@/hooks/forms/useSchemaForm';
 import {
   createBayFormSchema,
@@ -35,6 +36,7 @@ interface BaySheetProps {
 export function BaySheet({ unit, onConfirm, onClose }: BaySheetProps) {
   const { t } = useTranslation('drawing');
   const { locale } = useFormatter();
+  const isKeyboardVisible = useIsKeyboardVisible();
   const schema = useMemo(() => createBayFormSchema(unit, locale), [locale, unit]);
   const { values, isDirty, isSubmitted, updateValues, submitForm } = useSchemaForm(
     schema,
@@ -61,7 +63,7 @@ export function BaySheet({ unit, onConfirm, onClose }: BaySheetProps) {
               {t('bay.frontTooWide')}
             </AppText>
           )}
-          {unit === 'ftin' && focusedField && (
+          {unit === 'ftin' && focusedField && !isFrontTooWide && (
             <InchFractionBar
               value={values[focusedField]}
               onChange={(value) => updateValues({ [focusedField]: value })}
@@ -71,7 +73,7 @@ export function BaySheet({ unit, onConfirm, onClose }: BaySheetProps) {
         </>
       }
     >
-      <BayDiagram activeMeasurement={focusedField} />
+      {!isKeyboardVisible && <BayDiagram />}
       {FIELD_ROWS.map((fields) => (
         <FieldRow key={fields[0]}>
           {fields.map((field) => (

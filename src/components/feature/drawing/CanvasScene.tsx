@@ -5,7 +5,7 @@ import { useStore } from 'zustand';
 import { usePalette } from '@/hooks/app/usePalette';
 import type { DrawingEditor } from '@/hooks/drawing/useDrawingEditor';
 import { createGridPath, createGuidesPath } from '@/lib/drawing/canvasPaths';
-import { getSelectedVertex, getVisibleDrawing } from '@/lib/drawing/editorState';
+import { getActiveVertex, getVisibleDrawing } from '@/lib/drawing/editorState';
 import { getGridStep } from '@/lib/drawing/snapping';
 import { toScreenPoint } from '@/lib/drawing/viewport';
 import { findIntersectingEdges } from '@/lib/geometry/validation';
@@ -19,11 +19,11 @@ const GUIDE_DASHES = [3, 4];
 export function CanvasScene({ editor }: { editor: DrawingEditor }) {
   const palette = usePalette();
   const state = useStore(editor.store);
-  const { canvasSize, viewport, unit, gesture, selectedVertexIndex, lengthEntry } = state;
+  const { canvasSize, viewport, unit, gesture, lengthEntry } = state;
   if (!canvasSize) return null;
 
   const drawing = getVisibleDrawing(state);
-  const selectedVertex = getSelectedVertex(state);
+  const activeVertex = getActiveVertex(state);
   const crossingSideIndexes = findIntersectingEdges(drawing.vertices);
   return (
     <View className="pointer-events-none absolute inset-0">
@@ -34,9 +34,9 @@ export function CanvasScene({ editor }: { editor: DrawingEditor }) {
           stroke={palette.grid}
           strokeOpacity={0.5}
         />
-        {gesture?.kind === 'drag' && selectedVertexIndex !== null && (
+        {gesture?.kind === 'drag' && (
           <Path
-            d={createGuidesPath(drawing, selectedVertexIndex, viewport, canvasSize)}
+            d={createGuidesPath(drawing, gesture.vertexIndex, viewport, canvasSize)}
             fill="none"
             stroke={palette.accent}
             strokeDasharray={GUIDE_DASHES}
@@ -51,9 +51,9 @@ export function CanvasScene({ editor }: { editor: DrawingEditor }) {
         />
         <SideLabels state={state} />
       </Svg>
-      {selectedVertex && (
+      {activeVertex && (
         <SelectedHandle
-          center={toScreenPoint(viewport, selectedVertex)}
+          center={toScreenPoint(viewport, activeVertex)}
           color={
             gesture?.kind === 'hold' || crossingSideIndexes.length > 0
               ? palette.danger

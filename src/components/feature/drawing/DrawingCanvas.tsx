@@ -26,6 +26,7 @@ export function DrawingCanvas({ editor }: { editor: DrawingEditor }) {
     <GestureDetector gesture={gesture}>
       <View
         accessible
+        tabIndex={-1}
         role="img"
         aria-label={
           vertexCount === 0 ? t('canvas.empty') : t('canvas.description', { count: vertexCount })

@@ -9,6 +9,7 @@ import { useStore } from 'zustand';
 
 import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
+import { useIsNarrowScreen } from '@/hooks/app/useDevice';
 import type { DrawingEditor } from '@/hooks/drawing/useDrawingEditor';
 import {
   addVertex,
@@ -99,6 +100,7 @@ function EditTools({
 /** Offers the other templates until the first edit, and the editing tools after it. */
 export function DrawingToolbar({ editor, onSelectTemplate, onOpenTemplates }: DrawingToolbarProps) {
   const { t } = useTranslation('drawing');
+  const isNarrowScreen = useIsNarrowScreen();
   const startingTemplate = useStore(editor.store, getStartingTemplate);
   const hintKey = useStore(editor.store, getHintKey);
   const vertexIndex = useStore(editor.store, (state) => state.selectedVertexIndex);
@@ -108,7 +110,7 @@ export function DrawingToolbar({ editor, onSelectTemplate, onOpenTemplates }: Dr
         horizontal
         alwaysBounceHorizontal={false}
         showsHorizontalScrollIndicator={false}
-        contentContainerClassName="grow gap-2 px-4"
+        contentContainerClassName={isNarrowScreen ? 'grow gap-1 px-4' : 'grow gap-2 px-4'}
       >
         {startingTemplate ? (
           TEMPLATE_NAMES.filter((name) => name !== startingTemplate).map((name) => (

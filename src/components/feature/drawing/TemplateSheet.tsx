@@ -17,7 +17,7 @@ export function TemplateSheet({ onSelect, onClose }: TemplateSheetProps) {
     <Sheet title={t('templates.title')} subtitle={t('templates.subtitle')} onClose={onClose}>
       <View className="flex-row flex-wrap gap-2">
         {TEMPLATE_NAMES.map((name) => (
-          <View key={name} className="min-w-[30%] grow">
+          <View key={name} className="grow basis-[30%]">
             <TemplateTile name={name} size="large" onSelect={onSelect} />
           </View>
         ))}
