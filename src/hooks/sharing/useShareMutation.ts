@@ -16,7 +16,7 @@ export const useIsSharePending = () => useIsMutating({ mutationKey: [MUTATION_ID
 
 /**
  * Changes a link on the server, and only then the project's share state. The mutation rejects when
- * the request fails, and resolves to false when the user cancels a dialog.
+ * the request fails, and resolves to false when the user cancels a dialog or no link is left to update.
  */
 export function useShareMutation() {
   const { shares, formatter } = useServices();
@@ -24,8 +24,6 @@ export function useShareMutation() {
   const { runWrite } = useFeedback();
   const { loadReviewedProject } = useProjectChecks();
 
-  const getShareId = (projectId: string) =>
-    projects.state.getState().projects.get(projectId)?.shareId ?? null;
   const revokeShare = (shareId: string) =>
     session.authorizeRequest((token) => shares.revokeShare(shareId, token));
 
@@ -51,9 +49,7 @@ export function useShareMutation() {
     return isStored;
   }
 
-  async function unpublishProject(projectId: string) {
-    const shareId = getShareId(projectId);
-    if (shareId === null) return true;
+  async function unpublishProject(projectId: string, shareId: string) {
     await revokeShare(shareId);
     return runWrite(() => projects.setShareState(projectId, NOT_SHARED));
   }
@@ -62,9 +58,16 @@ export function useShareMutation() {
     mutationKey: [MUTATION_ID],
     // Serial, so that deleting a project also revokes a link that is still being created.
     scope: { id: MUTATION_ID },
-    mutationFn: ({ command, projectId }: { command: ShareCommand; projectId: string }) =>
-      command === 'revoke'
-        ? unpublishProject(projectId)
-        : publishProject(projectId, command === 'update' ? getShareId(projectId) : null),
+    mutationFn: async ({ command, projectId }: { command: ShareCommand; projectId: string }) => {
+      const shareId = projects.state.getState().projects.get(projectId)?.shareId ?? null;
+      switch (command) {
+        case 'create':
+          return publishProject(projectId, null);
+        case 'update':
+          return shareId !== null && publishProject(projectId, shareId);
+        case 'revoke':
+          return shareId === null || unpublishProject(projectId, shareId);
+      }
+    },
   });
 }

@@ -8,7 +8,7 @@ import { useFeedback } from '@/hooks/app/useFeedback';
 import { useSchemaForm } from '@/hooks/forms/useSchemaForm';
 import { CODE_LENGTH, parseCodeInput } from '@/lib/sharing/signInCode';
 import { classifyApiError } from '@/services/apiError';
-import { emailSchema, type ApiFailure } from '@/types/share.types';
+import { emailSchema } from '@/types/share.types';
 
 import { useCountdown } from './useCountdown';
 
@@ -17,14 +17,6 @@ const RESEND_DELAY_SECONDS = 30;
 const emailFormSchema = z.object({ email: emailSchema });
 
 export type SignInReason = 'first' | 'expired' | 'otherAccount';
-
-/** The texts for 403 and 404 describe a link. From a sign-in route they mean a server problem. */
-function classifySignInError(error: Error | null): ApiFailure | null {
-  const failure = error && classifyApiError(error);
-  return failure?.kind === 'forbidden' || failure?.kind === 'notFound'
-    ? { kind: 'server' }
-    : failure;
-}
 
 /** Read once, so that the screen's text stays the same while the session changes. */
 export function useSignInContext(): { reason: SignInReason; initialEmail: string } {
@@ -53,7 +45,7 @@ export function useEmailForm(initialEmail: string, onCodeSent: (email: string) =
     email: form.values.email,
     isInvalid: form.isSubmitted && !emailSchema.safeParse(form.values.email).success,
     isPending: codeRequest.isPending,
-    failure: classifySignInError(codeRequest.error),
+    failure: codeRequest.error && classifyApiError(codeRequest.error),
     changeEmail: (email: string) => form.updateValues({ email }),
     submitEmail,
   };
@@ -81,6 +73,7 @@ export function useCodeForm(email: string) {
     },
   });
   const isVerifying = verification.isPending || verification.isSuccess;
+  const requestError = verification.error ?? codeRequest.error;
 
   function verifyCode(enteredCode: string) {
     codeRequest.reset();
@@ -104,7 +97,7 @@ export function useCodeForm(email: string) {
 
   return {
     code,
-    failure: classifySignInError(verification.error ?? codeRequest.error),
+    failure: requestError && classifyApiError(requestError),
     isVerifying,
     isVerified: verification.isSuccess,
     isResending: codeRequest.isPending,

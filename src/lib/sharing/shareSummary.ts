@@ -1,4 +1,4 @@
-import { getEffectiveBuffer, getEffectivePrice } from '@/lib/estimate/estimate';
+import { getEffectiveBuffer, getEffectivePrice, hasRoomPrice } from '@/lib/estimate/estimate';
 import { listOtherBases, type Figures } from '@/lib/estimate/figures';
 import type { Formatter } from '@/lib/format/formatter';
 import { getSideLetter } from '@/lib/format/sideLetter';
@@ -12,11 +12,6 @@ const VIEW_BOX_MARGIN_FRACTION = 0.06;
 
 type RoomSummary = Omit<ApiSchemas['RoomSummary'], 'spaceTypeName'>;
 type TotalsSummary = Omit<ApiSchemas['ShareSummary'], 'date' | 'roomCount' | 'rooms'>;
-
-const hasPrice = (pricing: Pricing, figures: Figures) =>
-  figures.hasCost || Number(pricing.pricePerUnit) > 0;
-const hasRoomPrice = (pricing: Pricing, room: Room) =>
-  room.priceOverride !== null || Number(pricing.pricePerUnit) > 0;
 
 /** Rounding keeps out exponent notation, which the server refuses. */
 const formatCoordinate = (valueMm: number) => String(Number(valueMm.toFixed(4)));
@@ -36,7 +31,7 @@ function formatOutline(vertices: readonly Vertex[]) {
 
 /** Returns the cost, or the basis area when nothing has a price. */
 export function formatHeadline(pricing: Pricing, figures: Figures, formatter: Formatter): string {
-  return hasPrice(pricing, figures)
+  return figures.hasCost
     ? formatter.formatMoney(figures.cost, pricing.currency)
     : formatter.formatArea(figures.basisArea, pricing.displayUnit);
 }
@@ -80,7 +75,7 @@ export function summarizeTotals(
     wasteArea: formatNumber(figures.wasteArea),
     quantity: formatNumber(figures.quantity),
     wasteFraction: figures.wasteFraction,
-    cost: hasPrice(pricing, figures) ? formatMoney(figures.cost, currency) : null,
+    cost: figures.hasCost ? formatMoney(figures.cost, currency) : null,
     wasteCost: Number(figures.wasteCost) > 0 ? formatMoney(figures.wasteCost, currency) : null,
     otherBases: listOtherBases(pricing).map((basis) => ({
       label: i18n.t(`basis.name.${basis}`),

@@ -53,6 +53,7 @@ export function CodeInput({ code, isInvalid, onChangeText }: CodeInputProps) {
         autoComplete="one-time-code"
         keyboardType="number-pad"
         className="absolute inset-0 text-transparent opacity-[0.02]"
+        style={{ outlineStyle: 'solid', outlineWidth: 0 }}
         onChangeText={onChangeText}
         onFocus={() => changeFocus(true)}
         onBlur={() => changeFocus(false)}

@@ -1,5 +1,4 @@
 import Copy from 'lucide-react-native/icons/copy';
-import Eye from 'lucide-react-native/icons/eye';
 import Send from 'lucide-react-native/icons/send';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -7,7 +6,6 @@ import { View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Field } from '@/components/ui/Field';
-import { Icon } from '@/components/ui/Icon';
 import type { ShareActions } from '@/hooks/sharing/useShareActions';
 
 export function LinkPanel({ url, actions }: { url: string; actions: ShareActions }) {
@@ -38,12 +36,6 @@ export function LinkPanel({ url, actions }: { url: string; actions: ShareActions
           isLoading={actions.pendingCommand === 'create'}
           onPress={() => actions.sendLink(url)}
         />
-      </View>
-      <View className="flex-row gap-3">
-        <Icon icon={Eye} tone="muted" />
-        <AppText variant="small" tone="muted" className="flex-1">
-          {t('link.visibility')}
-        </AppText>
       </View>
     </>
   );

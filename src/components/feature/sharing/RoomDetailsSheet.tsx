@@ -11,6 +11,7 @@ import {
   calculateRoomEstimate,
   getEffectiveBuffer,
   getEffectivePrice,
+  hasRoomPrice,
 } from '@/lib/estimate/estimate';
 import { calculateFigures, listOtherBases } from '@/lib/estimate/figures';
 import { getSideLetter } from '@/lib/format/sideLetter';
@@ -80,7 +81,7 @@ export function RoomDetailsSheet({ pricing, room, spaceTypeName, onClose }: Room
       />
       <WasteBreakdown pricing={pricing} figures={figures} />
       <ListGroup>
-        {figures.hasCost && (
+        {hasRoomPrice(pricing, room) && (
           <ListRow
             label={t('fields.price', { unit })}
             value={formatter.formatPrice(getEffectivePrice(pricing, room), pricing.currency)}

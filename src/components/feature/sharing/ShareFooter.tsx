@@ -12,7 +12,6 @@ export function ShareFooter({ isShared, actions }: { isShared: boolean; actions:
   const { failure, isOutdated, isPending, pendingCommand, runCommand, runAfterSignIn } = actions;
 
   function listRecoveryActions() {
-    if (!isShared) return [];
     if (failure?.kind === 'forbidden') {
       return [
         { label: t('actions.switchAccount'), onPress: () => runAfterSignIn(failure.command) },

@@ -7,25 +7,22 @@ import { ProjectLoader } from '@/components/feature/projects/ProjectLoader';
 import { Screen } from '@/components/shared/Screen';
 import { ScreenHeader } from '@/components/shared/ScreenHeader';
 import { ScreenScroll } from '@/components/shared/ScreenScroll';
-import { AppText } from '@/components/ui/AppText';
 import { Banner } from '@/components/ui/Banner';
-import { Button } from '@/components/ui/Button';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { ListRow } from '@/components/ui/ListRow';
 import { useFormatter } from '@/hooks/app/useAppContext';
 import type { ProjectDetails } from '@/hooks/projects/useProject';
-import { useSessionEmail } from '@/hooks/sharing/useSession';
 import { useShareActions } from '@/hooks/sharing/useShareActions';
 import { formatHeadline } from '@/lib/sharing/shareSummary';
 
 import { LinkPanel } from './LinkPanel';
 import { ShareFooter } from './ShareFooter';
+import { ShareNotes } from './ShareNotes';
 import { ShareSummaryCard } from './ShareSummaryCard';
 
 function LoadedShareScreen({ details: { project, rooms, figures } }: { details: ProjectDetails }) {
   const { t } = useTranslation('sharing');
   const formatter = useFormatter();
-  const email = useSessionEmail();
   const actions = useShareActions(project);
   const { shareUrl, sharedTotal } = project;
   const total = formatHeadline(project, figures, formatter);
@@ -58,20 +55,7 @@ function LoadedShareScreen({ details: { project, rooms, figures } }: { details: 
         ) : (
           <LinkPanel url={shareUrl} actions={actions} />
         )}
-        {email === undefined ? (
-          <Button
-            label={t('actions.signIn')}
-            variant="link"
-            size="small"
-            className="self-center"
-            isDisabled={actions.isPending}
-            onPress={() => void actions.requestSignIn()}
-          />
-        ) : (
-          <AppText variant="note" tone="muted" className="text-center">
-            {t('account.signedInAs', { email })}
-          </AppText>
-        )}
+        <ShareNotes isShared={shareUrl !== null} actions={actions} />
       </ScreenScroll>
     </Screen>
   );

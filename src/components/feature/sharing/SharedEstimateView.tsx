@@ -53,7 +53,7 @@ export function SharedEstimateView({ estimate, figures, sharedAt }: SharedEstima
         pricing={project}
         figures={figures}
         aside={
-          <View accessible>
+          <View accessible className="items-end">
             <AppText variant="label" tone="totalsText">
               {t('common:roomCount', { count: rooms.length })}
             </AppText>
