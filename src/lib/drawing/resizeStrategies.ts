@@ -29,6 +29,18 @@ function projectVertex(vertex: Vertex, origin: Vertex, direction: Direction): nu
   return (vertex.xMm - origin.xMm) * direction.x + (vertex.yMm - origin.yMm) * direction.y;
 }
 
+/** The millimetres that side `absorberIndex` would lose. Negative when it would grow. */
+function calculateShortening(
+  { drawing, sideIndex, lengthMm }: ResizeRequest,
+  absorberIndex: number,
+): number {
+  const alignment = calculateDotProduct(
+    getSideDirection(drawing, sideIndex),
+    getSideDirection(drawing, absorberIndex),
+  );
+  return (lengthMm - getSideLength(drawing, sideIndex)) * alignment;
+}
+
 /**
  * Moves the vertices between the side and side `absorberIndex` together. Returns null when that
  * side would vanish or reverse.
@@ -40,8 +52,8 @@ export function shiftVerticesBetween(
   const { drawing, sideIndex, lengthMm } = request;
   const direction = getSideDirection(drawing, sideIndex);
   const differenceMm = lengthMm - getSideLength(drawing, sideIndex);
-  const alignment = calculateDotProduct(direction, getSideDirection(drawing, absorberIndex));
-  const remainderMm = getSideLength(drawing, absorberIndex) - differenceMm * alignment;
+  const remainderMm =
+    getSideLength(drawing, absorberIndex) - calculateShortening(request, absorberIndex);
   if (remainderMm < LENGTH_TOLERANCE_MM) return null;
 
   const getOffset = (index: number) => wrapIndex(index - sideIndex - 1, drawing.vertices.length);
@@ -50,6 +62,34 @@ export function shiftVerticesBetween(
       ? roundVertex(translateVertex(vertex, direction, differenceMm))
       : vertex,
   );
+}
+
+/**
+ * Shortens several of `parallelSideIndexes` in proportion to their lengths. Returns null when
+ * they are too short even together.
+ */
+export function distributeDifference(
+  request: ResizeRequest,
+  parallelSideIndexes: readonly number[],
+): Vertex[] | null {
+  const { drawing, sideIndex, lengthMm } = request;
+  const absorberIndexes = parallelSideIndexes.filter(
+    (index) => calculateShortening(request, index) > 0,
+  );
+  if (absorberIndexes.length === 0) return null;
+  const totalMm = absorberIndexes.reduce((sum, index) => sum + getSideLength(drawing, index), 0);
+
+  let stepLengthMm = getSideLength(drawing, sideIndex);
+  const differenceMm = lengthMm - stepLengthMm;
+  let vertices: Vertex[] | null = drawing.vertices;
+  for (const absorberIndex of absorberIndexes) {
+    stepLengthMm += (differenceMm * getSideLength(drawing, absorberIndex)) / totalMm;
+    vertices &&= shiftVerticesBetween(
+      { drawing: { ...drawing, vertices }, sideIndex, lengthMm: stepLengthMm },
+      absorberIndex,
+    );
+  }
+  return vertices;
 }
 
 /** Scales a rectilinear outline along the side. Returns null for any other, whose angles would change. */

@@ -91,6 +91,11 @@ describe('with a parallel side', () => {
     expect(getLengths(typeLengths(L_SHAPE, [1500]))).toEqual([1500, 2000, 500, 2000, 1000, 4000]);
   });
 
+  it('stretches the outline when every shift would make edges cross', () => {
+    const { drawing } = setSideLength(U_SHAPE, 5, 600);
+    expect(getLengths(drawing)).toEqual([2000, 300, 2000, 300, 2000, 600, 6000, 600]);
+  });
+
   it('moves no vertex when the length is unchanged', () => {
     expect(setSideLength(L_SHAPE, 0, 6000).drawing.vertices).toEqual(L_SHAPE.vertices);
   });

@@ -11,6 +11,7 @@ import {
   listFollowingSides,
 } from './parallelSides';
 import {
+  distributeDifference,
   pivotEndVertex,
   shiftVerticesBetween,
   slideEndVertex,
@@ -44,10 +45,16 @@ function rankAbsorbers({ drawing, sideIndex }: ResizeRequest): number[] {
 function* generateCandidates(request: ResizeRequest): Generator<Vertex[] | null> {
   const { drawing, sideIndex } = request;
   const closingSideIndex = drawing.vertices.length - 1;
-  for (const absorberIndex of rankAbsorbers(request)) {
-    yield shiftVerticesBetween(request, absorberIndex);
-  }
-  // A room much smaller than its template has no single side that can absorb the difference.
+  const absorberIndexes = rankAbsorbers(request);
+  const untypedIndexes = absorberIndexes.filter(
+    (index) => !drawing.typedSideIndexes.includes(index),
+  );
+  const typedIndexes = absorberIndexes.slice(untypedIndexes.length);
+
+  for (const absorberIndex of untypedIndexes) yield shiftVerticesBetween(request, absorberIndex);
+  // In a room much smaller than its template, no single side can absorb the difference.
+  yield distributeDifference(request, untypedIndexes);
+  for (const absorberIndex of typedIndexes) yield shiftVerticesBetween(request, absorberIndex);
   yield stretchOutline(request);
   // The closing edge of an open outline has no angle of its own to keep.
   if (!drawing.isClosed && sideIndex !== closingSideIndex) {
