@@ -2,7 +2,6 @@ import { create as createHttpClient } from 'axios';
 import { createStore } from 'zustand/vanilla';
 
 import type { Adapters, HapticEffect, PickedFile } from '@/adapters/adapter.types';
-import type { DeviceLocale } from '@/types/locale.types';
 import { createSequentialUuid } from '@dev/testing/builders';
 import { US_LOCALE } from '@dev/testing/locales';
 
@@ -16,7 +15,7 @@ export type MemoryDevice = ReturnType<typeof createMemoryDevice>;
 /** The state of a simulated phone. It outlives the app, so a test can restart the app on it. */
 export function createMemoryDevice(
   storedEntries: Iterable<[string, string]> = [],
-  locale: DeviceLocale = US_LOCALE,
+  locale = US_LOCALE,
 ) {
   return {
     locale,

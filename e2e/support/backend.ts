@@ -51,6 +51,7 @@ export const test = baseTest.extend<TestFixtures, WorkerFixtures>({
   apiUrl: [
     async ({ databaseUrl, inbox }, provideFixture) => {
       const server = await spawnServer(['server/dist/main.js'], {
+        NODE_ENV: 'production',
         DATABASE_URL: databaseUrl,
         SMTP_URL: inbox.smtpUrl,
         CORS_ORIGINS: process.env.PREVIEW_URL,

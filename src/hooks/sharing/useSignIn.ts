@@ -1,6 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { AccessibilityInfo } from 'react-native';
 import * as z from 'zod';
 
 import { useServices, useStores } from '@/hooks/app/useAppContext';
@@ -16,7 +17,7 @@ const RESEND_DELAY_SECONDS = 30;
 
 const emailFormSchema = z.object({ email: emailSchema });
 
-export type SignInReason = 'first' | 'expired' | 'otherAccount';
+type SignInReason = 'first' | 'expired' | 'otherAccount';
 
 /** Read once, so that the screen's text stays the same while the session changes. */
 export function useSignInContext(): { reason: SignInReason; initialEmail: string } {
@@ -61,7 +62,9 @@ export function useCodeForm(email: string) {
     mutationFn: useStores().session.signIn,
     onError: (error) => {
       // After any other failure the code can still be right, so it stays for "Verify".
-      if (classifyApiError(error).kind === 'unauthorized') setCode('');
+      if (classifyApiError(error).kind !== 'unauthorized') return;
+      setCode('');
+      AccessibilityInfo.announceForAccessibility(t('signIn.wrongCode'));
     },
   });
   const codeRequest = useMutation({

@@ -13,7 +13,6 @@ import { CODE_LENGTH } from '@/lib/sharing/signInCode';
 
 import { CodeInput } from './CodeInput';
 import { FailureBanner } from './FailureBanner';
-import { SignInLayout } from './SignInLayout';
 
 const formatSeconds = (seconds: number) => `0:${String(seconds).padStart(2, '0')}`;
 
@@ -31,7 +30,7 @@ export function CodeStep({ email, onChangeEmail }: { email: string; onChangeEmai
   }, [isScreenFocused, isVerified]);
 
   return (
-    <SignInLayout title={t('signIn.codeTitle')} message={t('signIn.codeMessage')} email={email}>
+    <>
       <Field
         error={isCodeWrong ? t('signIn.wrongCode') : undefined}
         footer={failure && !isCodeWrong && <FailureBanner failure={failure} />}
@@ -68,6 +67,6 @@ export function CodeStep({ email, onChangeEmail }: { email: string; onChangeEmai
           onPress={onChangeEmail}
         />
       </View>
-    </SignInLayout>
+    </>
   );
 }

@@ -2,22 +2,20 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/Button';
 import { TextField } from '@/components/ui/TextField';
-import { useEmailForm, type SignInReason } from '@/hooks/sharing/useSignIn';
+import { useEmailForm } from '@/hooks/sharing/useSignIn';
 
 import { FailureBanner } from './FailureBanner';
-import { SignInLayout } from './SignInLayout';
 
 interface EmailStepProps {
-  reason: SignInReason;
   initialEmail: string;
   onCodeSent: (email: string) => void;
 }
 
-export function EmailStep({ reason, initialEmail, onCodeSent }: EmailStepProps) {
+export function EmailStep({ initialEmail, onCodeSent }: EmailStepProps) {
   const { t } = useTranslation('sharing');
   const form = useEmailForm(initialEmail, onCodeSent);
   return (
-    <SignInLayout title={t(`signIn.${reason}.title`)} message={t(`signIn.${reason}.message`)}>
+    <>
       <TextField
         label={t('signIn.email')}
         placeholder={t('signIn.emailPlaceholder')}
@@ -34,6 +32,6 @@ export function EmailStep({ reason, initialEmail, onCodeSent }: EmailStepProps) 
         onSubmitEditing={() => void form.submitEmail()}
       />
       <Button label={t('signIn.sendCode')} isLoading={form.isPending} onPress={form.submitEmail} />
-    </SignInLayout>
+    </>
   );
 }

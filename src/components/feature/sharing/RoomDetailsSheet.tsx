@@ -91,6 +91,12 @@ export function RoomDetailsSheet({ pricing, room, spaceTypeName, onClose }: Room
           label={t('buffer.shortLabel')}
           value={formatter.formatPercent(getEffectiveBuffer(pricing, room))}
         />
+        {pricing.areaBasis === 'loaded' && (
+          <ListRow
+            label={t('basis.loadFactor')}
+            value={formatter.formatPercent(pricing.loadFactorPct)}
+          />
+        )}
         {listOtherBases(pricing).map((basis) => (
           <ListRow
             key={basis}

@@ -11,6 +11,7 @@ import { Banner } from '@/components/ui/Banner';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { ListRow } from '@/components/ui/ListRow';
 import { useFormatter } from '@/hooks/app/useAppContext';
+import { useIsShortScreen } from '@/hooks/app/useDevice';
 import type { ProjectDetails } from '@/hooks/projects/useProject';
 import { useShareActions } from '@/hooks/sharing/useShareActions';
 import { formatHeadline } from '@/lib/sharing/shareSummary';
@@ -23,6 +24,7 @@ import { ShareSummaryCard } from './ShareSummaryCard';
 function LoadedShareScreen({ details: { project, rooms, figures } }: { details: ProjectDetails }) {
   const { t } = useTranslation('sharing');
   const formatter = useFormatter();
+  const isShortScreen = useIsShortScreen();
   const actions = useShareActions(project);
   const { shareUrl, sharedTotal } = project;
   const total = formatHeadline(project, figures, formatter);
@@ -31,6 +33,7 @@ function LoadedShareScreen({ details: { project, rooms, figures } }: { details: 
     <Screen
       header={<ScreenHeader title={t('title')} subtitle={project.name} />}
       footer={<ShareFooter isShared={shareUrl !== null} actions={actions} />}
+      hasFooterBorder={isShortScreen}
     >
       <ScreenScroll>
         <ShareSummaryCard project={project} rooms={rooms} total={total} />

@@ -20,9 +20,11 @@ export function ShareSummaryCard({ project, rooms, total }: ShareSummaryCardProp
   const { t } = useTranslation('sharing');
   const { languageTag } = useFormatter().locale;
   const isShortScreen = useIsShortScreen();
+  // On a short screen, the link and its buttons need the space.
+  const hasPlans = !isShortScreen || project.sharedAt === null;
   return (
     <Panel>
-      <RoomStrip rooms={rooms} className={isShortScreen ? 'h-18' : 'h-32'} />
+      {hasPlans && <RoomStrip rooms={rooms} className={isShortScreen ? 'h-18' : 'h-32'} />}
       <View className="gap-2 px-4 py-3.5">
         <View className="flex-row flex-wrap justify-between gap-x-3">
           <AppText variant="heading" className="max-w-full">

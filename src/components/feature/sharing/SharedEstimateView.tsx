@@ -21,6 +21,8 @@ import type { SharedEstimate } from '@/types/share.types';
 
 import { RoomDetailsSheet } from './RoomDetailsSheet';
 
+const MAX_HEADER_NAME_LENGTH = 18;
+
 interface SharedEstimateViewProps {
   estimate: SharedEstimate;
   figures: Figures;
@@ -34,26 +36,34 @@ export function SharedEstimateView({ estimate, figures, sharedAt }: SharedEstima
   const [selectedRoomId, setSelectedRoomId] = useState<string | null>(null);
   const { project, rooms, spaceTypeNamesById } = estimate;
   const selectedRoom = rooms.find(({ id }) => id === selectedRoomId);
+  const isNameInHeader = !isNarrowScreen && project.name.length <= MAX_HEADER_NAME_LENGTH;
   const viewOnlyTag = <Tag label={t('viewer.viewOnly')} icon={Eye} />;
 
   const header = (
     <ScreenHeader
       exit="close"
-      title={project.name}
+      title={isNameInHeader ? project.name : t('viewer.title')}
       subtitle={t('viewer.sharedOn', { date: formatShareDate(sharedAt) })}
     >
-      {!isNarrowScreen && viewOnlyTag}
+      {isNameInHeader && viewOnlyTag}
     </ScreenHeader>
   );
 
   const totals = (
     <View className="gap-2.5 pb-2.5">
-      {isNarrowScreen && <View className="flex-row">{viewOnlyTag}</View>}
+      {!isNameInHeader && (
+        <View className="flex-row flex-wrap items-center justify-between gap-x-3 gap-y-1">
+          <AppText variant="heading" className="max-w-full">
+            {project.name}
+          </AppText>
+          {viewOnlyTag}
+        </View>
+      )}
       <TotalsCard
         pricing={project}
         figures={figures}
         aside={
-          <View accessible className="items-end">
+          <View accessible className="ml-auto items-end">
             <AppText variant="label" tone="totalsText">
               {t('common:roomCount', { count: rooms.length })}
             </AppText>

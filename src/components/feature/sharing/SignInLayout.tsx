@@ -2,6 +2,8 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { AppMark } from '@/components/shared/AppMark';
+import { Screen } from '@/components/shared/Screen';
+import { ScreenHeader } from '@/components/shared/ScreenHeader';
 import { ScreenScroll } from '@/components/shared/ScreenScroll';
 import { AppText } from '@/components/ui/AppText';
 import { useIsKeyboardVisible, useIsShortScreen } from '@/hooks/app/useDevice';
@@ -14,35 +16,40 @@ interface SignInLayoutProps {
   message: string;
   /** Emphasized below `message`. */
   email?: string;
+  onExit?: () => void;
   children: ReactNode;
 }
 
-/** The body of a sign-in step. The app's mark gives up its space to the keyboard. */
-export function SignInLayout({ title, message, email, children }: SignInLayoutProps) {
+/** The frame of a sign-in step. On a short screen the title moves to the header, for the keyboard. */
+export function SignInLayout({ title, message, email, onExit, children }: SignInLayoutProps) {
   const isKeyboardVisible = useIsKeyboardVisible();
   const isShortScreen = useIsShortScreen();
   const isCompact = isKeyboardVisible || isShortScreen;
   return (
-    <ScreenScroll className={isCompact ? 'gap-4 px-6' : 'gap-6 px-6 pt-8'}>
-      {!(isKeyboardVisible && isShortScreen) && (
-        <View aria-hidden className="items-center">
-          <AppMark sizePx={isCompact ? COMPACT_MARK_SIZE_PX : MARK_SIZE_PX} />
-        </View>
-      )}
-      <View>
-        <AppText role="heading" variant="title" className="mb-1.5 text-center text-2xl">
-          {title}
-        </AppText>
-        <AppText tone="muted" className="text-center">
-          {message}
-        </AppText>
-        {email !== undefined && (
-          <AppText variant="strong" className="text-center font-title">
-            {email}
-          </AppText>
+    <Screen header={<ScreenHeader title={isShortScreen ? title : undefined} onExit={onExit} />}>
+      <ScreenScroll className={isCompact ? 'gap-4' : 'gap-6 pt-8'}>
+        {!(isKeyboardVisible && isShortScreen) && (
+          <View aria-hidden className="items-center">
+            <AppMark sizePx={isCompact ? COMPACT_MARK_SIZE_PX : MARK_SIZE_PX} />
+          </View>
         )}
-      </View>
-      {children}
-    </ScreenScroll>
+        <View>
+          {!isShortScreen && (
+            <AppText role="heading" variant="title" className="mb-1.5 text-center text-2xl">
+              {title}
+            </AppText>
+          )}
+          <AppText tone="muted" className="text-center">
+            {message}
+          </AppText>
+          {email !== undefined && (
+            <AppText variant="strong" className="text-center font-title">
+              {email}
+            </AppText>
+          )}
+        </View>
+        {children}
+      </ScreenScroll>
+    </Screen>
   );
 }

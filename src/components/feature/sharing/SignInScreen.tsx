@@ -1,13 +1,14 @@
 import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
 
-import { Screen } from '@/components/shared/Screen';
-import { ScreenHeader } from '@/components/shared/ScreenHeader';
 import { useSignInContext } from '@/hooks/sharing/useSignIn';
 
 import { CodeStep } from './CodeStep';
 import { EmailStep } from './EmailStep';
+import { SignInLayout } from './SignInLayout';
 
 export function SignInScreen() {
+  const { t } = useTranslation('sharing');
   const { reason, initialEmail } = useSignInContext();
   const [email, setEmail] = useState(initialEmail);
   const [step, setStep] = useState<'email' | 'code'>('email');
@@ -18,13 +19,18 @@ export function SignInScreen() {
     setStep('code');
   }
 
-  return (
-    <Screen header={<ScreenHeader onExit={step === 'code' ? showEmailStep : undefined} />}>
-      {step === 'email' ? (
-        <EmailStep reason={reason} initialEmail={email} onCodeSent={showCodeStep} />
-      ) : (
-        <CodeStep email={email} onChangeEmail={showEmailStep} />
-      )}
-    </Screen>
+  return step === 'email' ? (
+    <SignInLayout title={t(`signIn.${reason}.title`)} message={t(`signIn.${reason}.message`)}>
+      <EmailStep initialEmail={email} onCodeSent={showCodeStep} />
+    </SignInLayout>
+  ) : (
+    <SignInLayout
+      title={t('signIn.codeTitle')}
+      message={t('signIn.codeMessage')}
+      email={email}
+      onExit={showEmailStep}
+    >
+      <CodeStep email={email} onChangeEmail={showEmailStep} />
+    </SignInLayout>
   );
 }

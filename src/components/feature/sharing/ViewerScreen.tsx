@@ -36,7 +36,7 @@ export function ViewerScreen() {
   if (result.status === 'ready') return <SharedEstimateView {...result} />;
   if (result.status === 'loading') {
     return (
-      <Screen header={<ScreenHeader exit="close" title={t('viewer.loadingTitle')} />}>
+      <Screen header={<ScreenHeader exit="close" title={t('viewer.title')} />}>
         <ScreenScroll>
           <View className="h-44 rounded-totals bg-surface" />
           <PlaceholderCard />
