@@ -2,7 +2,7 @@ import { useNavigation } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useStores } from '@/hooks/app/useAppContext';
+import { useServices, useStores } from '@/hooks/app/useAppContext';
 import { useHaptics } from '@/hooks/app/useDevice';
 import { useFeedback } from '@/hooks/app/useFeedback';
 import type { ImportPreview } from '@/lib/csv/csvImport.types';
@@ -14,11 +14,13 @@ import type { ImportPreview } from '@/lib/csv/csvImport.types';
 export function useImportSave({ projects, newSpaceTypes }: ImportPreview) {
   const { t } = useTranslation(['csv', 'common']);
   const navigation = useNavigation();
+  const projectService = useServices().projects;
   const stores = useStores();
   const playHaptic = useHaptics();
   const { postToast, requestChoice } = useFeedback();
   const [status, setStatus] = useState<'unsaved' | 'saving' | 'failed' | 'saved'>('unsaved');
   const [savedCount, setSavedCount] = useState(0);
+  const [progressPct, setProgressPct] = useState(0);
 
   function describeFailure(count: number): string {
     return t('saveFailure.message', { count, totalCount: projects.length });
@@ -33,29 +35,41 @@ export function useImportSave({ projects, newSpaceTypes }: ImportPreview) {
     if (choice === 'retry') await saveProjects(startIndex);
   }
 
-  async function saveProjects(startIndex: number) {
-    let nextIndex = startIndex;
-    setStatus('saving');
+  /** Stops at the first failed write. Resolves to the number of projects that are stored. */
+  async function writeProjects(startIndex: number): Promise<number> {
+    let storedCount = startIndex;
     try {
       if (startIndex === 0) await stores.spaceTypes.saveSpaceTypes(newSpaceTypes);
-      for (const contents of projects.slice(startIndex)) {
-        await stores.projects.addProject(contents);
-        nextIndex += 1;
-        setSavedCount(nextIndex);
+      for (const { project, rooms } of projects.slice(startIndex)) {
+        await projectService.writeProject(project, rooms);
+        storedCount += 1;
+        setProgressPct(Math.floor((storedCount / projects.length) * 100));
       }
     } catch {
+      // The caller reports the failure from the count.
+    }
+    return storedCount;
+  }
+
+  async function saveProjects(startIndex: number) {
+    setStatus('saving');
+    const storedCount = await writeProjects(startIndex);
+    setSavedCount(storedCount);
+    // One reload, because a store update for each project would render the project list each time.
+    const [reload] = await Promise.allSettled([stores.loadStoredData()]);
+    if (storedCount < projects.length || reload.status === 'rejected') {
       setStatus('failed');
-      if (!navigation.isFocused()) await offerRetry(nextIndex);
+      if (!navigation.isFocused()) await offerRetry(storedCount);
       return;
     }
     setStatus('saved');
     playHaptic('success');
-    if (!navigation.isFocused()) postToast({ message: t('result.title', { count: nextIndex }) });
+    if (!navigation.isFocused()) postToast({ message: t('result.title', { count: storedCount }) });
   }
 
   return {
     status,
-    savedCount,
+    progressPct,
     failureMessage: describeFailure(savedCount),
     saveRemainingProjects: () => saveProjects(savedCount),
   };

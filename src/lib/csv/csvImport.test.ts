@@ -60,6 +60,12 @@ describe('projects', () => {
     expect(await readProjectNames(['A B', 'A\u00a0B', 'A B\u0000'], [])).toEqual(['A B']);
   });
 
+  test('links each room to its project, in order', async () => {
+    const { project, rooms } = await readProject(buildCsv([{}, {}]));
+    expect(project.roomOrder).toEqual([rooms[0].id, rooms[1].id]);
+    expect(rooms.map((room) => room.projectId)).toEqual([project.id, project.id]);
+  });
+
   test('suffixes a name that already exists', async () => {
     expect(await readProjectNames(['A'], ['A', 'A (2)'])).toEqual(['A (3)']);
   });

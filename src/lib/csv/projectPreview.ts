@@ -7,6 +7,7 @@ import {
 import { createProjectContents, type RoomFields } from '@/lib/projects/projectFactory';
 import { scaleProgress, type SlicedTask } from '@/lib/slicedTask';
 import type { ProjectContents, ProjectFields } from '@/types/project.types';
+import type { Room } from '@/types/room.types';
 import type { DecimalString, Unit } from '@/types/value.types';
 
 import type { ImportContext, ProjectPreview } from './csvImport.types';
@@ -83,18 +84,15 @@ export function* buildProjectPreview(
   context: BuildContext,
 ): SlicedTask<ProjectPreview> {
   const fields = resolveProjectFields(group, context);
-  const roomFields: RoomFields[] = [];
-  // Each id is a native call, so the rooms' ids are generated here, where the task can yield.
-  const uuids: string[] = [];
+  const { project } = createProjectContents(fields, [], context.createUuid);
+  // Rooms are added one at a time, so that the task can yield inside a large project.
+  const rooms: Room[] = [];
   for (const [rowIndex, row] of group.rows.entries()) {
     yield (rowIndex / group.rows.length) * ESTIMATE_START_FRACTION;
-    const room = resolveRoomFields(row, fields, context);
-    if (!room) continue;
-    roomFields.push(room);
-    uuids.push(context.createUuid());
+    const roomFields = resolveRoomFields(row, fields, context);
+    if (roomFields) rooms.push({ ...roomFields, id: context.createUuid(), projectId: project.id });
   }
-  const takeUuid = () => uuids.pop() ?? context.createUuid();
-  const contents = createProjectContents(fields, roomFields, takeUuid);
+  const contents = { project: { ...project, roomOrder: rooms.map(({ id }) => id) }, rooms };
   return {
     ...contents,
     estimate: yield* scaleProgress(estimateProject(contents), ESTIMATE_START_FRACTION, 1),

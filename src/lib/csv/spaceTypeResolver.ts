@@ -7,7 +7,10 @@ function getNameKey(name: string): string {
 }
 
 /** Matches space type names without regard to case, and collects a record for each new name. */
-export function createSpaceTypeResolver({ spaceTypes, createUuid }: ImportContext) {
+export function createSpaceTypeResolver({
+  spaceTypes,
+  createUuid,
+}: Pick<ImportContext, 'spaceTypes' | 'createUuid'>) {
   const idsByNameKey = new Map(spaceTypes.map(({ id, name }) => [getNameKey(name), id]));
   const newSpaceTypes: SpaceType[] = [];
 

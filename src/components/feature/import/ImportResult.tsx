@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { StatusMessage } from '@/components/shared/StatusMessage';
 import { Button } from '@/components/ui/Button';
@@ -19,7 +20,9 @@ export function ImportResult({ preview }: { preview: ImportPreview }) {
       title={t('result.title', { count: projects.length })}
       message={t('result.message', { count: projects.length, name: onlyProject?.name ?? '' })}
     >
-      <SummaryTiles preview={preview} />
+      <View className="mb-3">
+        <SummaryTiles preview={preview} />
+      </View>
       {onlyProject && (
         <Button
           label={t('result.openProject')}

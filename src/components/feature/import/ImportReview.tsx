@@ -24,7 +24,7 @@ interface ImportReviewProps {
 export function ImportReview({ fileName, parsedPreview, onChooseFile }: ImportReviewProps) {
   const { t } = useTranslation(['csv', 'common']);
   const { preview, choosePriceUnit, isRecalculating } = usePriceUnitChoice(parsedPreview);
-  const { status, savedCount, failureMessage, saveRemainingProjects } = useImportSave(preview);
+  const { status, progressPct, failureMessage, saveRemainingProjects } = useImportSave(preview);
   const projectCount = preview.projects.length;
 
   const previewFooter =
@@ -50,9 +50,9 @@ export function ImportReview({ fileName, parsedPreview, onChooseFile }: ImportRe
       )}
       {status === 'saving' && (
         <ImportProgress
-          title={t('saving.title')}
-          message={t('saving.message', { savedCount, count: projectCount })}
-          progressPct={Math.floor((savedCount / projectCount) * 100)}
+          title={t('saving.title', { count: projectCount })}
+          message={t('saving.message')}
+          progressPct={projectCount > 1 ? progressPct : null}
         />
       )}
       {status === 'failed' && (

@@ -12,6 +12,7 @@ import {
   selectOption,
 } from '@dev/testing/renderApp';
 
+const MANY_PROJECT_ROWS = Array.from({ length: 500 }, (_, index) => ({ project: `Unit ${index}` }));
 const TWO_PROJECTS = buildCsv([
   { project: 'Flat', room: 'Hall' },
   { project: 'Cabin', room: 'Loft', price: '15' },
@@ -127,9 +128,14 @@ describe('the preview', () => {
     ).toBeOnTheScreen();
   });
 
+  test('moves the skipped rows above many projects when their count is tapped', async () => {
+    await chooseFile(buildFile(buildCsv([...MANY_PROJECT_ROWS, { width_mm: '' }])));
+    await pressButton('1 row skipped');
+    expect(screen.getByText('Row 502')).toBeOnTheScreen();
+  });
+
   test('renders only the first of many projects', async () => {
-    const rows = Array.from({ length: 500 }, (_, index) => ({ project: `Unit ${index}` }));
-    await chooseFile(buildFile(buildCsv(rows)));
+    await chooseFile(buildFile(buildCsv(MANY_PROJECT_ROWS)));
     expect(screen.getAllByText(/^Unit \d+$/).length).toBeLessThan(30);
   });
 });

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
+import { useFormatter } from '@/hooks/app/useAppContext';
 import type { ImportPreview } from '@/lib/csv/csvImport.types';
 
 import type { PreviewSection } from './previewItems';
@@ -17,6 +18,7 @@ interface PreviewHeaderProps {
 
 export function PreviewHeader({ preview, onShowSection }: PreviewHeaderProps) {
   const { t } = useTranslation('csv');
+  const { formatNumber } = useFormatter();
   const assumptionCount = preview.projects.reduce(
     (count, { assumptions }) => count + assumptions.length,
     preview.assumptions.length,
@@ -31,11 +33,14 @@ export function PreviewHeader({ preview, onShowSection }: PreviewHeaderProps) {
           message={t('noValidRows.message')}
         />
       ) : (
-        <SummaryTiles preview={preview} onShowSkippedRows={() => onShowSection('skipped')} />
+        <SummaryTiles preview={preview} onShowSection={onShowSection} />
       )}
       {assumptionCount > 0 && (
         <Button
-          label={t('preview.showAssumptions', { count: assumptionCount })}
+          label={t('preview.showAssumptions', {
+            count: assumptionCount,
+            countText: formatNumber(String(assumptionCount)),
+          })}
           icon={Info}
           variant="secondary"
           size="small"

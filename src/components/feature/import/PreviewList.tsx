@@ -1,5 +1,5 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useMemo, useRef, useState } from 'react';
+import { FlashList } from '@shopify/flash-list';
+import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -30,18 +30,18 @@ interface PreviewListProps {
 export function PreviewList({ preview, onChoosePriceUnit }: PreviewListProps) {
   const { t } = useTranslation('csv');
   const formatter = useFormatter();
-  const listRef = useRef<FlashListRef<PreviewItem>>(null);
+  // A section can start thousands of rows down, so the header moves it up instead of scrolling.
+  const [firstSection, setFirstSection] = useState<PreviewSection>('added');
   const [expandedIds, setExpandedIds] = useState<ReadonlySet<string>>(new Set());
-  const items = useMemo(() => createPreviewItems(preview, expandedIds), [expandedIds, preview]);
+  const items = useMemo(
+    () => createPreviewItems(preview, expandedIds, firstSection),
+    [expandedIds, firstSection, preview],
+  );
 
   function toggleProject(projectId: string) {
     const nextIds = new Set(expandedIds);
     if (!nextIds.delete(projectId)) nextIds.add(projectId);
     setExpandedIds(nextIds);
-  }
-
-  function scrollToSection(section: PreviewSection) {
-    void listRef.current?.scrollToIndex({ index: items.findIndex(({ key }) => key === section) });
   }
 
   function renderContent(item: PreviewItem) {
@@ -91,7 +91,6 @@ export function PreviewList({ preview, onChoosePriceUnit }: PreviewListProps) {
 
   return (
     <FlashList
-      ref={listRef}
       data={items}
       keyExtractor={({ key }) => key}
       getItemType={({ kind }) => kind}
@@ -100,7 +99,7 @@ export function PreviewList({ preview, onChoosePriceUnit }: PreviewListProps) {
       )}
       contentContainerStyle={CONTENT_STYLE}
       maintainVisibleContentPosition={{ disabled: true }}
-      ListHeaderComponent={<PreviewHeader preview={preview} onShowSection={scrollToSection} />}
+      ListHeaderComponent={<PreviewHeader preview={preview} onShowSection={setFirstSection} />}
       ListFooterComponent={
         <AppText variant="small" tone="muted" className="pt-3">
           {t('preview.note')}

@@ -6,7 +6,10 @@ import { Figure } from '@/components/ui/Figure';
 import { TINTS, type Tint } from '@/components/ui/Tag';
 import { Touchable } from '@/components/ui/Touchable';
 import { useFormatter } from '@/hooks/app/useAppContext';
+import { useIsNarrowScreen } from '@/hooks/app/useDevice';
 import type { ImportPreview } from '@/lib/csv/csvImport.types';
+
+import type { PreviewSection } from './previewItems';
 
 interface TileProps {
   kind: 'projects' | 'rooms' | 'skippedRows';
@@ -20,7 +23,8 @@ function Tile({ kind, count, tint, onPress }: TileProps) {
   const value = useFormatter().formatNumber(String(count));
   const label = t(`summary.${kind}`, { count });
   const { tone, className: tintClassName } = TINTS[count > 0 ? tint : 'neutral'];
-  const className = `min-w-[28%] grow rounded-card p-3 ${tintClassName}`;
+  const sizeClassName = useIsNarrowScreen() ? 'p-2.5' : 'min-w-[28%] p-3';
+  const className = `grow rounded-card ${sizeClassName} ${tintClassName}`;
   const content = (
     <>
       <Figure value={value} size="medium" tone={tone} />
@@ -42,20 +46,22 @@ function Tile({ kind, count, tint, onPress }: TileProps) {
 
 interface SummaryTilesProps {
   preview: ImportPreview;
-  onShowSkippedRows?: () => void;
+  onShowSection?: (section: PreviewSection) => void;
 }
 
-export function SummaryTiles({ preview, onShowSkippedRows }: SummaryTilesProps) {
+export function SummaryTiles({ preview, onShowSection }: SummaryTilesProps) {
   const { projects, rejectedRows, roomCount } = preview;
+  const showProjects = onShowSection && (() => onShowSection('added'));
+  const showSkippedRows = onShowSection && (() => onShowSection('skipped'));
   return (
     <View className="flex-row flex-wrap gap-2">
-      <Tile kind="projects" count={projects.length} tint="accent" />
-      <Tile kind="rooms" count={roomCount} tint="accent" />
+      <Tile kind="projects" count={projects.length} tint="accent" onPress={showProjects} />
+      <Tile kind="rooms" count={roomCount} tint="accent" onPress={showProjects} />
       <Tile
         kind="skippedRows"
         count={rejectedRows.length}
         tint="danger"
-        onPress={onShowSkippedRows}
+        onPress={showSkippedRows}
       />
     </View>
   );

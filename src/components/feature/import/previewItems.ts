@@ -2,7 +2,9 @@ import type { ImportPreview, ProjectPreview, RejectedRow } from '@/lib/csv/csvIm
 import type { Project } from '@/types/project.types';
 import type { Room } from '@/types/room.types';
 
-export type PreviewSection = 'added' | 'skipped' | 'assumed';
+const SECTIONS = ['added', 'skipped', 'assumed'] as const;
+
+export type PreviewSection = (typeof SECTIONS)[number];
 
 export type PreviewItem = { key: string } & (
   | { kind: 'title'; section: PreviewSection }
@@ -42,6 +44,7 @@ function createAssumptionItems({ projects, assumptions }: ImportPreview): Previe
 export function createPreviewItems(
   preview: ImportPreview,
   expandedIds: ReadonlySet<string>,
+  firstSection: PreviewSection,
 ): PreviewItem[] {
   const projectItems = preview.projects.flatMap((entry) =>
     createProjectItems(entry, expandedIds.has(entry.project.id)),
@@ -51,9 +54,11 @@ export function createPreviewItems(
     key: `row:${rejectedRow.rowNumber}`,
     rejectedRow,
   }));
-  return [
-    ...createSection('added', projectItems),
-    ...createSection('skipped', rejectedItems),
-    ...createSection('assumed', createAssumptionItems(preview)),
-  ];
+  const itemsBySection = {
+    added: projectItems,
+    skipped: rejectedItems,
+    assumed: createAssumptionItems(preview),
+  };
+  const sections = [firstSection, ...SECTIONS.filter((section) => section !== firstSection)];
+  return sections.flatMap((section) => createSection(section, itemsBySection[section]));
 }
