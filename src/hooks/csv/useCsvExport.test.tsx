@@ -1,10 +1,10 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildFile, readPreview } from '@/lib/csv/testing/csvTestSupport';
 import { getProjectKey, getRoomKey } from '@/services/storageKeys';
 import { createMemoryDevice, type MemoryDevice } from '@dev/adapters/memoryAdapters';
 import { HOUSE } from '@dev/sampleProjects';
 import { buildProject, buildRectangleRoom } from '@dev/testing/builders';
+import { buildFile, readPreview } from '@dev/testing/csvFiles';
 import { pressButton, renderApp, renderProject } from '@dev/testing/renderApp';
 import { buildStoredEntries } from '@dev/testing/storedEntries';
 

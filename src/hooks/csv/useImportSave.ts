@@ -2,7 +2,7 @@ import { useNavigation } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useServices, useStores } from '@/hooks/app/useAppContext';
+import { useStores } from '@/hooks/app/useAppContext';
 import { useHaptics } from '@/hooks/app/useDevice';
 import { useFeedback } from '@/hooks/app/useFeedback';
 import type { ImportPreview } from '@/lib/csv/csvImport.types';
@@ -14,7 +14,6 @@ import type { ImportPreview } from '@/lib/csv/csvImport.types';
 export function useImportSave({ projects, newSpaceTypes }: ImportPreview) {
   const { t } = useTranslation(['csv', 'common']);
   const navigation = useNavigation();
-  const projectService = useServices().projects;
   const stores = useStores();
   const playHaptic = useHaptics();
   const { postToast, requestChoice } = useFeedback();
@@ -35,29 +34,17 @@ export function useImportSave({ projects, newSpaceTypes }: ImportPreview) {
     if (choice === 'retry') await saveProjects(startIndex);
   }
 
-  /** Stops at the first failed write. Resolves to the number of projects that are stored. */
-  async function writeProjects(startIndex: number): Promise<number> {
+  async function saveProjects(startIndex: number) {
     let storedCount = startIndex;
+    setStatus('saving');
     try {
       if (startIndex === 0) await stores.spaceTypes.saveSpaceTypes(newSpaceTypes);
-      for (const { project, rooms } of projects.slice(startIndex)) {
-        await projectService.writeProject(project, rooms);
+      await stores.projects.addProjects(projects.slice(startIndex), () => {
         storedCount += 1;
         setProgressPct(Math.floor((storedCount / projects.length) * 100));
-      }
+      });
     } catch {
-      // The caller reports the failure from the count.
-    }
-    return storedCount;
-  }
-
-  async function saveProjects(startIndex: number) {
-    setStatus('saving');
-    const storedCount = await writeProjects(startIndex);
-    setSavedCount(storedCount);
-    // One reload, because a store update for each project would render the project list each time.
-    const [reload] = await Promise.allSettled([stores.loadStoredData()]);
-    if (storedCount < projects.length || reload.status === 'rejected') {
+      setSavedCount(storedCount);
       setStatus('failed');
       if (!navigation.isFocused()) await offerRetry(storedCount);
       return;

@@ -1,12 +1,7 @@
 import { useEffect, useMemo, useState } from 'react';
 
-import {
-  calculateProjectEstimate,
-  calculateRoomEstimate,
-  combineEstimates,
-  sumEstimates,
-  type Estimate,
-} from '@/lib/estimate/estimate';
+import { calculateProjectEstimate, type Estimate } from '@/lib/estimate/estimate';
+import { calculateSlicedEstimate } from '@/lib/estimate/slicedEstimate';
 import { runInSlices, type SlicedTask } from '@/lib/slicedTask';
 import type { Pricing } from '@/types/project.types';
 import type { Room } from '@/types/room.types';
@@ -21,12 +16,7 @@ interface EstimateRequest {
 function* calculateEstimates(requests: readonly EstimateRequest[]): SlicedTask<Estimate[]> {
   const estimates: Estimate[] = [];
   for (const { pricing, rooms } of requests) {
-    let total = sumEstimates([]);
-    for (const room of rooms) {
-      total = combineEstimates(total, 'plus', calculateRoomEstimate(pricing, room));
-      yield estimates.length / requests.length;
-    }
-    estimates.push(total);
+    estimates.push(yield* calculateSlicedEstimate(pricing, rooms));
   }
   return estimates;
 }

@@ -23,7 +23,7 @@ import { normalizeName, unescapeText } from './textCells';
 
 // Each reader returns `undefined` for an empty cell and throws a RowError for an invalid one.
 
-export interface PriceCell {
+interface PriceCell {
   column: 'price' | 'projectPrice';
   amount: DecimalString;
   /** The currency symbol or code beside the amount, or an empty string. */

@@ -1,12 +1,11 @@
 import { readFileSync } from 'node:fs';
-import path from 'node:path';
 
 import { calculateFigures } from '@/lib/estimate/figures';
 import { buildProject, buildRectangleRoom } from '@dev/testing/builders';
+import { readPreview } from '@dev/testing/csvFiles';
 
 import { exportCsv } from './csvExport';
 import { createCsvFileName } from './fileName';
-import { readPreview } from './testing/csvTestSupport';
 
 async function exportRows(...projects: ReturnType<typeof buildProject>[]) {
   return (await exportCsv(projects, [])).split('\r\n').slice(1, -1);
@@ -63,7 +62,7 @@ test.each([
 });
 
 test('imports a file exported by version 1.0 with its known totals', async () => {
-  const text = readFileSync(path.join(__dirname, 'testing/export-1.0.csv'), 'utf8');
+  const text = readFileSync('dev/testing/export-1.0.csv', 'utf8');
   const { projects, rejectedRows } = await readPreview(text);
   const totals = projects.map(({ project, rooms, estimate }) => {
     const { basisArea, cost } = calculateFigures(project, estimate);

@@ -1,7 +1,4 @@
 import { createBuiltInSpaceTypes } from '@/lib/settings/builtInSpaceTypes';
-
-import { previewCsv } from './csvImport';
-import { describeFileAssumption, describeFileProblem } from './csvMessages';
 import {
   buildCsv,
   HEADER,
@@ -9,7 +6,10 @@ import {
   previewFile,
   readPreview,
   readProject,
-} from './testing/csvTestSupport';
+} from '@dev/testing/csvFiles';
+
+import { previewCsv } from './csvImport';
+import { describeFileAssumption, describeFileProblem } from './csvMessages';
 
 async function readProjectNames(names: string[], existingProjectNames: string[]) {
   const text = buildCsv(names.map((project) => ({ project })));

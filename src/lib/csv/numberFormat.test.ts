@@ -1,5 +1,6 @@
+import { buildCsv, listRejections, readPreview, readProject } from '@dev/testing/csvFiles';
+
 import { describeFileAssumption } from './csvMessages';
-import { buildCsv, listRejections, readPreview, readProject } from './testing/csvTestSupport';
 
 describe('number spellings', () => {
   test.each([

@@ -1,15 +1,15 @@
 import { runInSlices } from '@/lib/slicedTask';
-
-import type { Cells } from './columns';
-import { describeProjectAssumptions } from './csvMessages';
-import { changePriceUnit } from './projectPreview';
 import {
   buildCsv,
   formatter,
   listRejections,
   readPreview,
   readProject,
-} from './testing/csvTestSupport';
+} from '@dev/testing/csvFiles';
+
+import type { Cells } from './columns';
+import { describeProjectAssumptions } from './csvMessages';
+import { changePriceUnit } from './projectPreview';
 
 const STATED: Cells = {
   displayUnit: 'm',

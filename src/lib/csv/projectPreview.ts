@@ -1,12 +1,7 @@
-import {
-  calculateProjectEstimate,
-  calculateRoomEstimate,
-  combineEstimates,
-  type Estimate,
-} from '@/lib/estimate/estimate';
+import { calculateSlicedEstimate } from '@/lib/estimate/slicedEstimate';
 import { createProjectContents, type RoomFields } from '@/lib/projects/projectFactory';
 import { scaleProgress, type SlicedTask } from '@/lib/slicedTask';
-import type { ProjectContents, ProjectFields } from '@/types/project.types';
+import type { ProjectFields } from '@/types/project.types';
 import type { Room } from '@/types/room.types';
 import type { DecimalString, Unit } from '@/types/value.types';
 
@@ -70,15 +65,6 @@ function resolveRoomFields(
   };
 }
 
-function* estimateProject({ project, rooms }: ProjectContents): SlicedTask<Estimate> {
-  let estimate = calculateProjectEstimate(project, []);
-  for (const [roomIndex, room] of rooms.entries()) {
-    yield roomIndex / rooms.length;
-    estimate = combineEstimates(estimate, 'plus', calculateRoomEstimate(project, room));
-  }
-  return estimate;
-}
-
 export function* buildProjectPreview(
   group: RowGroup,
   context: BuildContext,
@@ -92,10 +78,11 @@ export function* buildProjectPreview(
     const roomFields = resolveRoomFields(row, fields, context);
     if (roomFields) rooms.push({ ...roomFields, id: context.createUuid(), projectId: project.id });
   }
-  const contents = { project: { ...project, roomOrder: rooms.map(({ id }) => id) }, rooms };
+  const estimateTask = calculateSlicedEstimate(project, rooms);
   return {
-    ...contents,
-    estimate: yield* scaleProgress(estimateProject(contents), ESTIMATE_START_FRACTION, 1),
+    project: { ...project, roomOrder: rooms.map(({ id }) => id) },
+    rooms,
+    estimate: yield* scaleProgress(estimateTask, ESTIMATE_START_FRACTION, 1),
     assumptions: findProjectAssumptions(group, fields),
     priceUnitOptions: findPriceUnitOptions(group),
   };
@@ -112,7 +99,7 @@ export function* changePriceUnit(preview: ProjectPreview, unit: Unit): SlicedTas
   return {
     ...preview,
     ...contents,
-    estimate: yield* estimateProject(contents),
+    estimate: yield* calculateSlicedEstimate(contents.project, contents.rooms),
     assumptions: preview.assumptions.filter(
       ({ code }) => code !== 'unitFromRow' && code !== 'defaultUnit',
     ),

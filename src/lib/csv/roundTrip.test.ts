@@ -9,9 +9,9 @@ import { projectSchema, type ProjectContents } from '@/types/project.types';
 import { roomSchema, WALL_TYPES } from '@/types/room.types';
 import { AREA_BASES, UNITS } from '@/types/value.types';
 import { buildPolygonRoom, buildProject, buildRectangleRoom } from '@dev/testing/builders';
+import { readPreview } from '@dev/testing/csvFiles';
 
 import { exportCsv } from './csvExport';
-import { readPreview } from './testing/csvTestSupport';
 
 const spaceTypes = createBuiltInSpaceTypes();
 

@@ -1,7 +1,7 @@
 import { buildVertices } from '@dev/testing/builders';
+import { buildCsv, listRejections, readPreview, readProject } from '@dev/testing/csvFiles';
 
 import type { Cells } from './columns';
-import { buildCsv, listRejections, readPreview, readProject } from './testing/csvTestSupport';
 
 function buildPolygonCells(...coordinates: [number, number][]): Cells {
   const vertices = JSON.stringify(buildVertices(coordinates));

@@ -1,10 +1,4 @@
-import {
-  buildCsv,
-  HEADER,
-  listRejections,
-  readPreview,
-  readProject,
-} from './testing/csvTestSupport';
+import { buildCsv, HEADER, listRejections, readPreview, readProject } from '@dev/testing/csvFiles';
 
 const HALL = 'Flat,Hall,,m,rect,3000,4000,[],[],20,10,USD';
 const DEN = 'Flat,"Den, 12"" tile",,m,rect,2000,2500,[],[],20,10,USD';

@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildCsv, buildFile } from '@/lib/csv/testing/csvTestSupport';
 import type { ProjectContents } from '@/types/project.types';
 import type { MemoryDevice } from '@dev/adapters/memoryAdapters';
 import { buildProject } from '@dev/testing/builders';
+import { buildCsv, buildFile } from '@dev/testing/csvFiles';
 import {
   advanceTime,
   pressButton,

@@ -7,6 +7,7 @@ import { previewCsv } from '@/lib/csv/csvImport';
 import type { ImportContext, ImportPreview, ProjectPreview } from '@/lib/csv/csvImport.types';
 import { describeRowProblem } from '@/lib/csv/csvMessages';
 import { createFormatter } from '@/lib/format/formatter';
+import { US_LOCALE } from '@dev/testing/locales';
 
 export const HEADER = BASE_COLUMNS.join(',');
 
@@ -18,13 +19,7 @@ export const IMPORT_CONTEXT: ImportContext = {
   createUuid: randomUUID,
 };
 
-export const formatter = createFormatter({
-  languageTag: 'en-US',
-  regionCode: 'US',
-  currencyCode: 'USD',
-  decimalSeparator: '.',
-  groupingSeparator: ',',
-});
+export const formatter = createFormatter(US_LOCALE);
 
 const VALID_CELLS: Cells = {
   project: 'Flat',
