@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 
 /** In CSS pixels from the top left of the page. */
-export interface PagePoint {
+interface PagePoint {
   x: number;
   y: number;
 }

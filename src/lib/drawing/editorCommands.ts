@@ -12,7 +12,14 @@ import { MAX_VERTEX_COUNT, type Vertex } from '@/types/room.types';
 
 import { commitDrawing, getActiveVertex, type EditorState } from './editorState';
 import { fitView, revealSelectedVertex, updateView } from './editorView';
-import { deleteVertex, flipDrawing, insertVertex, moveVertex, rotateDrawing } from './edits';
+import {
+  copyUniformWalls,
+  deleteVertex,
+  flipDrawing,
+  insertVertex,
+  moveVertex,
+  rotateDrawing,
+} from './edits';
 import { redoHistory, undoHistory, type History } from './history';
 import { getSideDirection } from './parallelSides';
 import { getGridStep } from './snapping';
@@ -22,8 +29,12 @@ import { getBaseLength, RECTANGLE_VERTEX_COUNT } from './templates';
 const APPENDED_SIDE_BASE_LENGTHS = 3;
 
 /** Replaces the drawing with one that can have another size, and fits it to the canvas. */
-export function replaceDrawing(state: EditorState, drawing: Drawing): EditorState {
+function replaceDrawing(state: EditorState, drawing: Drawing): EditorState {
   return fitView(commitDrawing(state, drawing));
+}
+
+export function applyTemplate(state: EditorState, template: Drawing): EditorState {
+  return replaceDrawing(state, copyUniformWalls(state.history.present, template));
 }
 
 export function rotateOutline(state: EditorState): EditorState {

@@ -1,8 +1,9 @@
 import { getWall } from '@/lib/geometry/walls';
 import type { Drawing } from '@/types/drawing.types';
-import { buildVertices } from '@dev/testing/builders';
+import { buildVertices, buildWalls } from '@dev/testing/builders';
 
 import {
+  copyUniformWalls,
   deleteVertex,
   flipDrawing,
   insertVertex,
@@ -68,6 +69,19 @@ describe('deleteVertex', () => {
 
   it('reopens an outline that has two vertices left', () => {
     expect(deleteVertex(deleteVertex(RECTANGLE, 0), 0).isClosed).toBe(false);
+  });
+});
+
+describe('copyUniformWalls', () => {
+  const lShape = createTemplateDrawing('lShape', 'm');
+
+  it('gives a uniform wall to every side of the new outline', () => {
+    const source = { ...RECTANGLE, walls: buildWalls(4, 150) };
+    expect(copyUniformWalls(source, lShape).walls).toEqual(buildWalls(6, 150));
+  });
+
+  it('copies nothing when the walls differ by side', () => {
+    expect(copyUniformWalls(RECTANGLE, lShape).walls).toEqual([]);
   });
 });
 

@@ -98,6 +98,17 @@ export function deleteVertex(drawing: Drawing, vertexIndex: number): Drawing {
   };
 }
 
+/** When every side of `source` has the same wall, gives that wall to every side of `target`. */
+export function copyUniformWalls(source: Drawing, target: Drawing): Drawing {
+  const { type, thicknessMm } = getWall(source.walls, 0);
+  const isUniform = listSideIndexes(source)
+    .map((sideIndex) => getWall(source.walls, sideIndex))
+    .every((wall) => wall.type === type && wall.thicknessMm === thicknessMm);
+  if (type === 'none' || !isUniform) return target;
+  const walls = listSideIndexes(target).map((sideIndex) => ({ sideIndex, thicknessMm, type }));
+  return { ...target, walls };
+}
+
 /** Turns the outline 90° clockwise. Its top left bound stays in place, and so on the grid. */
 export function rotateDrawing(drawing: Drawing): Drawing {
   const { minXMm, minYMm, heightMm } = calculateBounds(drawing.vertices);

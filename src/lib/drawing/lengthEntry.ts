@@ -54,10 +54,15 @@ export function startLengthEntry(state: EditorState): EditorState {
   return openLengthEntry(state, findUndeterminedSide(state.history.present, 0) ?? 0);
 }
 
-/** Moves to the next side that needs a length, and closes the entry when none does. */
+/** Returns the next side other than `sideIndex` that needs a length, or null. */
+export function findNextSide(drawing: Drawing, sideIndex: number): number | null {
+  const nextIndex = findUndeterminedSide(drawing, sideIndex + 1);
+  return nextIndex === sideIndex ? null : nextIndex;
+}
+
 export function advanceLengthEntry(state: EditorState): EditorState {
   if (!state.lengthEntry) return state;
-  const sideIndex = findUndeterminedSide(state.history.present, state.lengthEntry.sideIndex + 1);
+  const sideIndex = findNextSide(state.history.present, state.lengthEntry.sideIndex);
   return sideIndex === null ? closeLengthEntry(state) : openLengthEntry(state, sideIndex);
 }
 

@@ -5,16 +5,13 @@ import { calculateDoubleArea, toFixedPoints, toVertex } from './fixedPoint';
 import { calculateOffsetCorners } from './offsetCorners';
 import { getEffectiveThicknesses, getWall, hasWalls } from './walls';
 
-export interface WallPolygon {
+interface WallPolygon {
   sideIndex: number;
   type: WallType;
   vertices: Vertex[];
 }
 
-/**
- * Returns the part of each wall that counts towards gross area. A wall in a narrow notch can
- * overlap the floor, so draw the floor after the walls.
- */
+/** Returns the part of each wall that counts towards gross area. */
 export function calculateWallPolygons(
   vertices: readonly Vertex[],
   walls: readonly WallSide[],

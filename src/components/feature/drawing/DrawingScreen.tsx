@@ -5,7 +5,7 @@ import { useStore } from 'zustand';
 import { Screen } from '@/components/shared/Screen';
 import { useIsShortScreen } from '@/hooks/app/useDevice';
 import { useDrawingEditor } from '@/hooks/drawing/useDrawingEditor';
-import { replaceDrawing } from '@/lib/drawing/editorCommands';
+import { applyTemplate } from '@/lib/drawing/editorCommands';
 import { createTemplateDrawing, type TemplateName } from '@/lib/drawing/templates';
 import type { Drawing } from '@/types/drawing.types';
 import type { Unit } from '@/types/value.types';
@@ -50,7 +50,7 @@ export function DrawingScreen({
   const closeSheet = () => setOpenSheet(null);
 
   function startFromDrawing(drawing: Drawing) {
-    editor.dispatch((state) => replaceDrawing(state, drawing));
+    editor.dispatch((state) => applyTemplate(state, drawing));
     closeSheet();
   }
 

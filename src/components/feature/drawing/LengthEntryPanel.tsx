@@ -14,8 +14,12 @@ import { useLengthActions } from '@/hooks/drawing/useLengthActions';
 import type { LengthFieldHandle } from '@/hooks/forms/useRectangleFocus';
 import type { LengthEntry } from '@/lib/drawing/editorState';
 import { getSideLength } from '@/lib/drawing/edits';
-import { closeLengthEntry, evaluateLengthEntry, typeLength } from '@/lib/drawing/lengthEntry';
-import { findUndeterminedSide } from '@/lib/drawing/parallelSides';
+import {
+  closeLengthEntry,
+  evaluateLengthEntry,
+  findNextSide,
+  typeLength,
+} from '@/lib/drawing/lengthEntry';
 import { getSideLetter } from '@/lib/format/sideLetter';
 import { createLengthInput, EMPTY_LENGTH_INPUT } from '@/lib/input/lengthInput';
 import type { LengthInput } from '@/types/input.types';
@@ -50,7 +54,7 @@ export function LengthEntryPanel({ editor, entry, displayUnit }: LengthEntryPane
   }, [isDialogOpen, sideIndex]);
 
   const outcome = evaluateLengthEntry(drawing, entry, unit, locale);
-  const isComplete = findUndeterminedSide(outcome.change?.drawing ?? drawing, sideIndex) === null;
+  const isLastSide = findNextSide(outcome.change?.drawing ?? drawing, sideIndex) === null;
   const currentInput = createLengthInput(getSideLength(drawing, sideIndex), unit, locale);
   const changeInput = (input: LengthInput) => editor.dispatch((state) => typeLength(state, input));
   const buttonProps = {
@@ -86,7 +90,7 @@ export function LengthEntryPanel({ editor, entry, displayUnit }: LengthEntryPane
               />
               <Button
                 {...buttonProps}
-                label={isComplete ? t('entry.finish') : t('common:actions.next')}
+                label={isLastSide ? t('entry.finish') : t('common:actions.next')}
                 onPress={advanceSide}
               />
             </View>

@@ -7,6 +7,7 @@ import { useAnnouncement } from '@/hooks/drawing/useAnnouncement';
 import type { EntryOutcome } from '@/lib/drawing/lengthEntry';
 import { describeCurrentLength, describeSideChange } from '@/lib/drawing/lengthMessages';
 import { convertArea } from '@/lib/estimate/figures';
+import { getSideLetter } from '@/lib/format/sideLetter';
 import { calculateNetArea } from '@/lib/geometry/roomAreas';
 import { validatePolygon } from '@/lib/geometry/validation';
 import type { Drawing } from '@/types/drawing.types';
@@ -41,7 +42,9 @@ export function LengthPreview({
   }
 
   const message = getMessage();
-  useAnnouncement(message);
+  // The field keeps the focus from side to side, so a screen reader does not read its new label.
+  const fieldLabel = t('entry.label', { side: getSideLetter(sideIndex) });
+  useAnnouncement(outcome.status === 'blank' ? `${fieldLabel}. ${message}` : message);
   return (
     <View accessible className="flex-row flex-wrap items-center justify-between gap-x-3">
       <AppText variant="small" tone={isRefused ? 'danger' : 'muted'} className="shrink">
