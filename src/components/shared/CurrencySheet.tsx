@@ -18,9 +18,18 @@ interface CurrencySheetProps {
 export function CurrencySheet({ currency, onSelect, onClose }: CurrencySheetProps) {
   const { t } = useTranslation(['common', 'currencies']);
   const [query, setQuery] = useState('');
-  const matches = [currency, ...CURRENCIES.filter((code) => code !== currency)].filter((code) =>
-    normalizeSearchText(`${code} ${t(`currencies:${code}`)}`).includes(normalizeSearchText(query)),
-  );
+  const matches = CURRENCIES.map((code) => ({
+    code,
+    name: t(`currencies:${code}`),
+    isSelected: code === currency,
+  }))
+    .filter(({ code, name }) =>
+      normalizeSearchText(`${code} ${name}`).includes(normalizeSearchText(query)),
+    )
+    .sort(
+      (first, second) =>
+        Number(second.isSelected) - Number(first.isSelected) || (first.name < second.name ? -1 : 1),
+    );
   return (
     <Sheet
       title={t('fields.currency')}
@@ -34,12 +43,12 @@ export function CurrencySheet({ currency, onSelect, onClose }: CurrencySheetProp
         </AppText>
       ) : (
         <ListGroup>
-          {matches.map((code) => (
+          {matches.map(({ code, name, isSelected }) => (
             <ListRow
               key={code}
-              label={t(`currencies:${code}`)}
+              label={name}
               value={code}
-              isSelected={code === currency}
+              isSelected={isSelected}
               onPress={() => {
                 onClose();
                 onSelect(code);

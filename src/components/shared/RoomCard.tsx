@@ -53,10 +53,10 @@ export function RoomCard({ pricing, room, spaceTypeName, onPress, trailing }: Ro
         onPress={onPress}
         className={`flex-1 flex-row items-center gap-3 py-3 pl-2.5 ${trailing ? 'pr-0' : 'pr-3.5'}`}
       >
-        <RoomThumbnail shape={room} sizePx={isNarrowScreen ? 56 : 76} />
+        <RoomThumbnail shape={room} sizePx={isNarrowScreen ? 48 : 76} />
         <View className="flex-1 gap-1.5">
           <View className="flex-row flex-wrap justify-between gap-x-2">
-            <AppText variant="heading" numberOfLines={2} className="max-w-full" testID="room-label">
+            <AppText variant="heading" className="max-w-full" testID="room-label">
               {room.label}
             </AppText>
             <AppText variant="heading" className="max-w-full">
@@ -73,13 +73,17 @@ export function RoomCard({ pricing, room, spaceTypeName, onPress, trailing }: Ro
               </AppText>
             )}
           </View>
-          <AppText variant="note" tone="muted">
-            {`${t('basis.name.net')} `}
-            <AppText variant="caption" className="font-title">
-              {netArea}
+          <View className="flex-row flex-wrap gap-x-2">
+            <AppText variant="note" tone="muted" className="max-w-full">
+              {`${t('basis.name.net')} `}
+              <AppText variant="caption" className="font-title">
+                {netArea}
+              </AppText>
             </AppText>
-            {` · ${gross}`}
-          </AppText>
+            <AppText variant="note" tone="muted" className="max-w-full">
+              {gross}
+            </AppText>
+          </View>
         </View>
       </Touchable>
       {trailing}

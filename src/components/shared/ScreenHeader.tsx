@@ -8,6 +8,7 @@ import { AppText } from '@/components/ui/AppText';
 import { IconButton } from '@/components/ui/IconButton';
 import { navigateBack } from '@/hooks/app/navigation';
 
+const LONG_TITLE_LENGTH = 20;
 const EXIT_ICONS = { back: ChevronLeft, close: X };
 
 interface ScreenHeaderProps {
@@ -38,7 +39,11 @@ export function ScreenHeader({
       />
       <View className="flex-1">
         {title !== undefined && (
-          <AppText role="heading" variant="title" numberOfLines={1}>
+          <AppText
+            role="heading"
+            variant={title.length > LONG_TITLE_LENGTH ? 'heading' : 'title'}
+            numberOfLines={2}
+          >
             {title}
           </AppText>
         )}

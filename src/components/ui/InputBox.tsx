@@ -2,6 +2,7 @@ import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
 import { cssInterop } from 'nativewind';
 import {
   use,
+  useEffect,
   useImperativeHandle,
   useRef,
   useState,
@@ -55,6 +56,7 @@ export function InputBox({
   isNumeric = false,
   isLarge = false,
   className,
+  autoFocus = false,
   onFocus,
   onBlur,
   ...inputProps
@@ -63,11 +65,18 @@ export function InputBox({
   const inputRef = useRef<TextInput>(null);
   const [isFocused, setIsFocused] = useState(false);
   const reportFocus = use(FieldFocusContext);
+  const sheet = use(SheetContext);
   // A sheet moves above the keyboard only for its own input component.
-  const Input = (use(SheetContext) ? BottomSheetTextInput : TextInput) as InputComponent;
+  const Input = (sheet ? BottomSheetTextInput : TextInput) as InputComponent;
 
   const focusInput = () => inputRef.current?.focus();
   useImperativeHandle(ref, () => ({ focus: focusInput }));
+
+  // A keyboard that opens during a sheet's animation can leave the sheet behind it.
+  const isReadyForAutoFocus = autoFocus && sheet?.isOpen === true;
+  useEffect(() => {
+    if (isReadyForAutoFocus) inputRef.current?.focus();
+  }, [isReadyForAutoFocus]);
 
   function changeFocus(hasFocus: boolean) {
     setIsFocused(hasFocus);
@@ -95,6 +104,7 @@ export function InputBox({
       <Input
         ref={inputRef}
         aria-label={label}
+        autoFocus={autoFocus && !sheet}
         keyboardType={isNumeric ? 'decimal-pad' : 'default'}
         selectTextOnFocus={isNumeric}
         autoCorrect={false}

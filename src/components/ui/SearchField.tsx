@@ -2,6 +2,8 @@ import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
 import { useTranslation } from 'react-i18next';
 
+import { useIsNarrowScreen } from '@/hooks/app/useDevice';
+
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 import { InputBox } from './InputBox';
@@ -14,10 +16,11 @@ interface SearchFieldProps {
 
 export function SearchField({ label, query, onChange }: SearchFieldProps) {
   const { t } = useTranslation();
+  const isNarrowScreen = useIsNarrowScreen();
   return (
     <InputBox
       label={label}
-      placeholder={label}
+      placeholder={isNarrowScreen ? t('actions.search') : label}
       value={query}
       onChangeText={onChange}
       returnKeyType="search"

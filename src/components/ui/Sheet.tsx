@@ -3,8 +3,9 @@ import BottomSheet, {
   type BottomSheetScrollViewMethods,
 } from '@gorhom/bottom-sheet';
 import { useIsFocused } from 'expo-router';
-import { useEffect, useRef, type ReactNode } from 'react';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { Keyboard, View } from 'react-native';
+import { Easing } from 'react-native-reanimated';
 
 import { useBackButton, useSafePadding } from '@/hooks/app/useDevice';
 import { useFeedback } from '@/hooks/app/useFeedback';
@@ -15,6 +16,7 @@ import { useSheetRegistration } from '@/hooks/app/useOverlays';
 import { Overlay } from './Overlay';
 import { SheetBackground, SheetContext, SheetFooter, SheetHeader } from './SheetParts';
 
+const ANIMATION_CONFIG = { duration: 220, easing: Easing.out(Easing.cubic) };
 const FULL_HEIGHT_SNAP_POINTS = ['100%'];
 
 interface SheetProps {
@@ -28,8 +30,6 @@ interface SheetProps {
   isFullHeight?: boolean;
   /** Closing then asks first, and the swipe down is off. */
   hasUnsavedChanges?: boolean;
-  /** Set when a field of the sheet has `autoFocus`. Otherwise opening hides the keyboard. */
-  hasAutoFocus?: boolean;
   onClose: () => void;
   children: ReactNode;
 }
@@ -38,11 +38,11 @@ interface SheetProps {
 export function Sheet({
   isFullHeight = false,
   hasUnsavedChanges = false,
-  hasAutoFocus = false,
   onClose,
   children,
   ...content
 }: SheetProps) {
+  const [isOpen, setIsOpen] = useState(false);
   const isScreenFocused = useIsFocused();
   const isCovered = useSheetRegistration(isScreenFocused);
   const { confirmDiscard } = useFeedback();
@@ -61,13 +61,11 @@ export function Sheet({
   }
 
   useBackButton(requestClose, isScreenFocused);
-  useEffect(() => {
-    if (!hasAutoFocus) Keyboard.dismiss();
-  }, [hasAutoFocus]);
+  useEffect(() => Keyboard.dismiss(), []);
 
   return (
     <Overlay role="dialog" label={content.title} isHidden={isCovered} onDismiss={requestClose}>
-      <SheetContext value={{ ...content, onFooterLayout, requestClose }}>
+      <SheetContext value={{ ...content, isOpen, onFooterLayout, requestClose }}>
         <BottomSheet
           accessible={false}
           accessibilityRole={null}
@@ -80,6 +78,8 @@ export function Sheet({
           backgroundComponent={SheetBackground}
           handleComponent={SheetHeader}
           footerComponent={content.footer ? SheetFooter : undefined}
+          animationConfigs={ANIMATION_CONFIG}
+          onChange={(snapIndex) => setIsOpen(snapIndex >= 0)}
           onClose={onClose}
         >
           <BottomSheetScrollView ref={scrollRef} {...scrollProps}>

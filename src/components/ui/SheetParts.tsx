@@ -14,6 +14,8 @@ interface SheetContent {
   subtitle?: string;
   header?: ReactNode;
   footer?: ReactNode;
+  /** True once the opening animation has ended. */
+  isOpen: boolean;
   onFooterLayout: (event: LayoutChangeEvent) => void;
   requestClose: () => void;
 }

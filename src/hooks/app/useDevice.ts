@@ -16,7 +16,7 @@ export function useIsKeyboardVisible(): boolean {
 }
 
 /** The window's size relative to the text size: larger text leaves less space. */
-function useScaledWindowSize() {
+export function useScaledWindowSize() {
   const { width, height } = useWindowDimensions();
   const fontScale = Math.max(useServices().adapters.getFontScale(), 1);
   return { widthPx: width / fontScale, heightPx: height / fontScale };

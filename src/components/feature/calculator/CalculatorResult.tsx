@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { FigureRow } from '@/components/shared/totals/FigureRow';
 import { GradientPanel } from '@/components/shared/totals/GradientPanel';
 import { LabelledFigure } from '@/components/shared/totals/LabelledFigure';
 import { ON_GRADIENT } from '@/components/shared/totals/TotalsCard';
@@ -10,6 +11,7 @@ import { Button } from '@/components/ui/Button';
 import { useFormatter } from '@/hooks/app/useAppContext';
 import { useIsKeyboardVisible, useIsShortScreen } from '@/hooks/app/useDevice';
 import type { Calculator } from '@/hooks/calculator/useCalculator';
+import { GUTTER_PX } from '@/theme/tokens';
 
 function QuantityLine({ result }: Pick<Calculator, 'result'>) {
   const { t } = useTranslation(['calculator', 'common']);
@@ -49,34 +51,35 @@ export function CalculatorResult({
   const regularSize = isShortScreen ? 'medium' : 'large';
   const figureProps = { ...ON_GRADIENT, size: isCompact ? 'small' : regularSize } as const;
   const noValue = t('common:noValue');
+  const areaFigure = {
+    ...figureProps,
+    label: t('area'),
+    value: result ? formatNumber(result.figures.basisArea) : noValue,
+    unit: result ? getAreaUnit(result.pricing.displayUnit) : undefined,
+    testID: 'calculator-area',
+  };
+  const costFigure = {
+    ...figureProps,
+    label: t('cost'),
+    value: result ? formatMoney(result.figures.cost, result.pricing.currency) : noValue,
+    testID: 'calculator-cost',
+  };
 
   return (
     <GradientPanel>
-      <View className="flex-row flex-wrap items-center gap-x-3">
-        <LabelledFigure
-          {...figureProps}
-          label={t('area')}
-          value={result ? formatNumber(result.figures.basisArea) : noValue}
-          unit={result ? getAreaUnit(result.pricing.displayUnit) : undefined}
-          testID="calculator-area"
-        />
-        {onAddPrice ? (
+      {onAddPrice ? (
+        <View className="flex-row flex-wrap items-center gap-x-3">
+          <LabelledFigure {...areaFigure} />
           <Button
             label={t('common:totals.addPrice')}
             variant="inverse"
             size="small"
             onPress={onAddPrice}
           />
-        ) : (
-          <LabelledFigure
-            {...figureProps}
-            label={t('cost')}
-            value={result ? formatMoney(result.figures.cost, result.pricing.currency) : noValue}
-            isEndAligned
-            testID="calculator-cost"
-          />
-        )}
-      </View>
+        </View>
+      ) : (
+        <FigureRow insetPx={2 * GUTTER_PX} figures={[areaFigure, costFigure]} />
+      )}
       {!isCompact && (
         <>
           <WasteBar

@@ -79,7 +79,7 @@ export function ProjectBody({
               icon={isNarrowScreen ? undefined : Plus}
               variant="inverse"
               size="small"
-              className="min-h-12"
+              className="min-h-12 grow"
               onPress={() => router.navigate(getRoomPath(project.id, NEW_ROOM_ID))}
             />
           }

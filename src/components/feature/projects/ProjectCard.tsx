@@ -55,7 +55,7 @@ export const ProjectCard = memo(function ProjectCard({
           <View className="flex-row flex-wrap items-center justify-between gap-x-3">
             <AppText
               variant="heading"
-              numberOfLines={2}
+
               className="max-w-full"
               testID="project-name"
             >

@@ -77,7 +77,6 @@ export function ProjectFormSheet({ mode, fields, onSave, onClose }: ProjectFormS
       <Sheet
         title={t(`projects:form.title.${mode}`)}
         hasUnsavedChanges={form.isDirty}
-        hasAutoFocus={mode !== 'edit'}
         onClose={onClose}
         footer={
           <Button

@@ -7,6 +7,7 @@ import type { RoomEditor } from '@/hooks/rooms/useRoomDraft';
 import { getDraftWalls } from '@/lib/rooms/roomDraft';
 
 const HEIGHT_PX = 208;
+const SHORT_SCREEN_HEIGHT_PX = 160;
 const COMPACT_HEIGHT_PX = 116;
 
 interface EditorPlanProps {
@@ -23,7 +24,7 @@ export function EditorPlan({
   const { t } = useTranslation('rooms');
   const { formatNumber, getAreaUnit } = useFormatter();
   const isKeyboardVisible = useIsKeyboardVisible();
-  const isShortScreen = useIsShortScreen();
+  const fullHeightPx = useIsShortScreen() ? SHORT_SCREEN_HEIGHT_PX : HEIGHT_PX;
   const unit = getAreaUnit(project.displayUnit);
   const area = figures?.areas[isWallsPanel ? 'gross' : 'net'];
   const captionUnit = isWallsPanel ? t('summary.grossUnit', { unit }) : unit;
@@ -32,7 +33,7 @@ export function EditorPlan({
       shape={shape}
       walls={getDraftWalls(draft)}
       unit={draft.inputUnit}
-      heightPx={isKeyboardVisible || isShortScreen ? COMPACT_HEIGHT_PX : HEIGHT_PX}
+      heightPx={isKeyboardVisible ? COMPACT_HEIGHT_PX : fullHeightPx}
       activeSideIndex={activeSideIndex}
       hasSideLetters={isWallsPanel}
       caption={area === undefined ? undefined : { value: formatNumber(area), unit: captionUnit }}

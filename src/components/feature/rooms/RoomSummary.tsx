@@ -2,12 +2,15 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard, View } from 'react-native';
 
 import { RectangleFractionBar } from '@/components/shared/fields/RectangleFields';
+import { FigureRow } from '@/components/shared/totals/FigureRow';
 import { LabelledFigure } from '@/components/shared/totals/LabelledFigure';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { useFormatter } from '@/hooks/app/useAppContext';
 import type { RectangleFocus } from '@/hooks/forms/useRectangleFocus';
 import type { RoomEditor } from '@/hooks/rooms/useRoomDraft';
+import { getEffectiveBuffer } from '@/lib/estimate/estimate';
+import { GUTTER_PX } from '@/theme/tokens';
 import type { DecimalString } from '@/types/value.types';
 
 /** The live figures and the save button, below the form. */
@@ -28,32 +31,29 @@ export function RoomSummary({
   const quantityLabel = room
     ? t('summary.quantity', {
         basis: t(`common:basis.name.${project.areaBasis}`),
-        buffer: formatPercent(room.bufferOverride ?? project.bufferPct),
+        buffer: formatPercent(getEffectiveBuffer(project, room)),
       })
     : t('common:totals.toOrder');
 
   return (
     <>
-      <View className="flex-row flex-wrap gap-x-2 gap-y-1">
-        <LabelledFigure
-          label={t('common:basis.name.net')}
-          {...getAreaProps(figures?.areas.net)}
-          testID="room-net"
-        />
-        <LabelledFigure
-          label={quantityLabel}
-          tone="wasteText"
-          {...getAreaProps(figures?.quantity)}
-          testID="room-quantity"
-        />
-        <LabelledFigure
-          label={t('common:basis.name.gross')}
-          tone="muted"
-          isEndAligned
-          {...getAreaProps(figures?.areas.gross)}
-          testID="room-gross"
-        />
-      </View>
+      <FigureRow
+        insetPx={GUTTER_PX}
+        figures={[
+          {
+            ...getAreaProps(figures?.areas.net),
+            label: t('common:basis.name.net'),
+            testID: 'room-net',
+          },
+          { ...getAreaProps(figures?.quantity), label: quantityLabel, tone: 'wasteText' },
+          {
+            ...getAreaProps(figures?.areas.gross),
+            label: t('common:basis.name.gross'),
+            tone: 'muted',
+            testID: 'room-gross',
+          },
+        ]}
+      />
       <View className="flex-row flex-wrap items-center gap-x-3 gap-y-1">
         <LabelledFigure
           label={t('summary.cost')}
@@ -87,6 +87,14 @@ export function RoomKeyboardToolbar({ editor, focus, onSaveAndAdd }: RoomKeyboar
     return { label: t('common:actions.done'), onPress: () => Keyboard.dismiss() };
   }
 
+  function formatCaption() {
+    if (!room || !figures) return t('summary.cost');
+    return t('summary.compact', {
+      area: formatArea(figures.basisArea, project.displayUnit),
+      buffer: formatPercent(getEffectiveBuffer(project, room)),
+    });
+  }
+
   function formatHeadline() {
     if (!figures) return t('common:noValue');
     return figures.hasCost
@@ -101,14 +109,9 @@ export function RoomKeyboardToolbar({ editor, focus, onSaveAndAdd }: RoomKeyboar
           <AppText variant="title" testID="room-cost">
             {formatHeadline()}
           </AppText>
-          {room && figures && (
-            <AppText variant="caption" tone="muted">
-              {t('summary.compact', {
-                area: formatArea(figures.basisArea, project.displayUnit),
-                buffer: formatPercent(room.bufferOverride ?? project.bufferPct),
-              })}
-            </AppText>
-          )}
+          <AppText variant="caption" tone="muted">
+            {formatCaption()}
+          </AppText>
         </View>
         <Button {...getAction()} size="small" className="min-w-28 max-w-[58%]" />
       </View>

@@ -41,7 +41,6 @@ export function DefaultPercentageSheet({
     <Sheet
       title={t(`settings:defaultTitle.${kind}`)}
       hasUnsavedChanges={form.isDirty}
-      hasAutoFocus={kind === 'loadFactor'}
       onClose={onClose}
       footer={<Button label={t('actions.save')} onPress={saveSetting} />}
     >

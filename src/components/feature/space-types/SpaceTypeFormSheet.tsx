@@ -40,7 +40,6 @@ export function SpaceTypeFormSheet({
     <Sheet
       title={t(spaceType ? 'editType' : 'newType')}
       hasUnsavedChanges={isDirty}
-      hasAutoFocus={!spaceType}
       onClose={onClose}
       footer={
         <Button

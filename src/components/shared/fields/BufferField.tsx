@@ -6,6 +6,7 @@ import { AppText } from '@/components/ui/AppText';
 import { Chip } from '@/components/ui/Chip';
 import { Field } from '@/components/ui/Field';
 import { useFormatter } from '@/hooks/app/useAppContext';
+import { useIsNarrowScreen } from '@/hooks/app/useDevice';
 import { BUFFER_PRESETS } from '@/lib/estimate/bufferPresets';
 import { createNumberInput } from '@/lib/input/numberInput';
 import type { NumberInput } from '@/types/input.types';
@@ -28,6 +29,8 @@ export function BufferField({ label, blankHint, value, onChange }: BufferFieldPr
   const preset = isTyping ? undefined : BUFFER_PRESETS.find((pct) => pct === value.exactValue);
   const isBlank = value.text === '';
   const isCustom = isTyping || (!preset && !isBlank);
+  // Two rows of three when six chips do not fit in one.
+  const chipClassName = useIsNarrowScreen() ? 'grow basis-[30%] px-2' : 'grow px-2';
   const fieldLabel = label ?? t('buffer.label');
 
   function selectPreset(pct: string) {
@@ -44,14 +47,14 @@ export function BufferField({ label, blankHint, value, onChange }: BufferFieldPr
             key={pct}
             label={formatPercent(pct)}
             isSelected={pct === preset}
-            className="grow px-2"
+            className={chipClassName}
             onPress={() => selectPreset(pct)}
           />
         ))}
         <Chip
           label={t('buffer.other')}
           isSelected={isCustom}
-          className="grow px-2.5"
+          className={chipClassName}
           onPress={() => setIsTyping(true)}
         />
       </View>

@@ -1,7 +1,9 @@
 import { Children, type ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { useIsNarrowScreen } from '@/hooks/app/useDevice';
+import { useScaledWindowSize } from '@/hooks/app/useDevice';
+
+const MIN_ROW_WIDTH_PX = 300;
 
 /** Fields side by side in equal columns, or stacked when the screen is too narrow for that. */
 export function FieldRow({
@@ -11,7 +13,7 @@ export function FieldRow({
   isStacked?: boolean;
   children: ReactNode;
 }) {
-  const isColumn = useIsNarrowScreen() || isStacked;
+  const isColumn = useScaledWindowSize().widthPx < MIN_ROW_WIDTH_PX || isStacked;
   return (
     <View className={isColumn ? 'gap-3' : 'flex-row gap-3'}>
       {Children.map(children, (field) => (

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { useIsNarrowScreen } from '@/hooks/app/useDevice';
 import type { RectangleFocus } from '@/hooks/forms/useRectangleFocus';
 import type { RectangleInput } from '@/lib/rooms/rectangle';
 
@@ -25,11 +26,12 @@ export function RectangleFields({
   autoFocus,
 }: RectangleProps & { isSubmitted: boolean; autoFocus: boolean }) {
   const { t } = useTranslation();
+  const isNarrowScreen = useIsNarrowScreen();
   const hasLongText = [input.length, input.width].some(
     ({ text, inchesText }) => Math.max(text.length, inchesText.length) > MAX_SHARED_ROW_TEXT_LENGTH,
   );
   return (
-    <FieldRow isStacked={input.inputUnit === 'ftin' && hasLongText}>
+    <FieldRow isStacked={input.inputUnit === 'ftin' && (hasLongText || isNarrowScreen)}>
       {DIMENSIONS.map((dimension) => (
         <LengthField
           key={dimension}

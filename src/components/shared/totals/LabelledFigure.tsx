@@ -4,20 +4,27 @@ import { View } from 'react-native';
 import { AppText, type Tone } from '@/components/ui/AppText';
 import { Figure } from '@/components/ui/Figure';
 
-interface LabelledFigureProps extends ComponentProps<typeof Figure> {
+const LAYOUT_CLASSES = {
+  start: 'max-w-full grow',
+  end: 'max-w-full grow items-end',
+  line: 'flex-row flex-wrap items-center justify-between gap-x-2',
+};
+
+export interface LabelledFigureProps extends ComponentProps<typeof Figure> {
   label: string;
   labelTone?: Tone;
-  isEndAligned?: boolean;
+  /** `line` puts the label beside the figure. The others put it above. */
+  layout?: keyof typeof LAYOUT_CLASSES;
 }
 
 export function LabelledFigure({
   label,
   labelTone = 'muted',
-  isEndAligned = false,
+  layout = 'start',
   ...figureProps
 }: LabelledFigureProps) {
   return (
-    <View accessible className={isEndAligned ? 'max-w-full grow items-end' : 'max-w-full grow'}>
+    <View accessible className={LAYOUT_CLASSES[layout]}>
       <AppText variant="caption" tone={labelTone}>
         {label}
       </AppText>

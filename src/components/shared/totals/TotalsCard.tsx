@@ -6,8 +6,10 @@ import { AppText } from '@/components/ui/AppText';
 import { Touchable } from '@/components/ui/Touchable';
 import { useFormatter } from '@/hooks/app/useAppContext';
 import { listOtherBases, type Figures } from '@/lib/estimate/figures';
+import { GUTTER_PX } from '@/theme/tokens';
 import type { Pricing } from '@/types/project.types';
 
+import { FigureRow } from './FigureRow';
 import { GradientPanel } from './GradientPanel';
 import { LabelledFigure } from './LabelledFigure';
 import { WasteBar } from './WasteBar';
@@ -30,27 +32,29 @@ function TotalsSum({ pricing, figures }: TotalsProps) {
         wasteFraction={figures.wasteFraction}
         variant={Number(figures.quantity) > 0 ? 'gradient' : 'empty'}
       />
-      <View className="flex-row flex-wrap gap-x-3 gap-y-1">
-        <LabelledFigure
-          {...figureProps}
-          label={t(`basis.name.${areaBasis}`)}
-          value={formatNumber(figures.basisArea)}
-          testID="total-area"
-        />
-        <LabelledFigure
-          {...figureProps}
-          tone="totalsWasteText"
-          label={t('totals.waste')}
-          value={formatNumber(figures.wasteArea)}
-        />
-        <LabelledFigure
-          {...figureProps}
-          isEndAligned
-          label={t('totals.withBuffer')}
-          value={formatNumber(figures.quantity)}
-          testID="total-quantity"
-        />
-      </View>
+      <FigureRow
+        insetPx={2 * GUTTER_PX}
+        figures={[
+          {
+            ...figureProps,
+            label: t(`basis.name.${areaBasis}`),
+            value: formatNumber(figures.basisArea),
+            testID: 'total-area',
+          },
+          {
+            ...figureProps,
+            tone: 'totalsWasteText',
+            label: t('totals.waste'),
+            value: formatNumber(figures.wasteArea),
+          },
+          {
+            ...figureProps,
+            label: t('totals.withBuffer'),
+            value: formatNumber(figures.quantity),
+            testID: 'total-quantity',
+          },
+        ]}
+      />
       <View className="flex-row flex-wrap justify-between gap-x-3 border-t border-totalsDivider pt-2">
         {listOtherBases(pricing).map((basis) => (
           <AppText key={basis} variant="caption" tone="totalsLabel">
@@ -107,7 +111,7 @@ export function TotalsCard({
   return (
     <GradientPanel>
       <View className="flex-row flex-wrap items-center gap-x-3 gap-y-2">
-        <Pressable {...shortcutProps} className="max-w-full grow active:opacity-60">
+        <Pressable {...shortcutProps} className="max-w-full grow-[99] active:opacity-60">
           <LabelledFigure
             {...ON_GRADIENT}
             {...headline}

@@ -12,7 +12,7 @@ import { WasteBar } from './WasteBar';
 const LINES = [
   { area: 'basisArea', cost: 'baseCost', variant: 'small', tone: 'foreground' },
   { area: 'wasteArea', cost: 'wasteCost', variant: 'small', tone: 'wasteText' },
-  { area: 'quantity', cost: 'cost', variant: 'heading', tone: 'foreground' },
+  { area: 'quantity', cost: 'cost', variant: 'strong', tone: 'foreground' },
 ] as const;
 
 /** Area + waste = quantity to order, in area and in money. Null `figures` shows dashes. */
@@ -47,7 +47,7 @@ export function WasteBreakdown({
             {figures ? formatArea(figures[area], pricing.displayUnit) : t('noValue')}
           </AppText>
           {figures?.hasCost && (
-            <AppText {...textProps} className="min-w-22 text-right">
+            <AppText {...textProps} className="min-w-20 text-right">
               {formatMoney(figures[cost], pricing.currency)}
             </AppText>
           )}
