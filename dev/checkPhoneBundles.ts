@@ -3,7 +3,7 @@ import { execSync } from 'node:child_process';
 import { readdirSync, readFileSync, statSync } from 'node:fs';
 import path from 'node:path';
 
-import { EXPO_ENVIRONMENT } from './expoEnvironment';
+import { EXPORT_ENVIRONMENT } from './expoEnvironment';
 
 const MAX_BYTECODE_BYTES = 6_500_000;
 const ENTRY_SOURCE = '/src/AppRoot.tsx';
@@ -40,7 +40,7 @@ function checkBundle(platform: string) {
 }
 
 execSync('expo export --platform ios --platform android --source-maps', {
-  env: { ...EXPO_ENVIRONMENT, API_URL: 'https://floorsum.example' },
+  env: EXPORT_ENVIRONMENT,
   stdio: ['ignore', 'ignore', 'inherit'],
 });
 checkBundle('ios');

@@ -1,5 +1,9 @@
 import { execSync } from 'node:child_process';
 
-import { EXPO_ENVIRONMENT } from './expoEnvironment';
+import { EXPORT_ENVIRONMENT } from './expoEnvironment';
 
-execSync('expo export dev/preview --platform web', { env: EXPO_ENVIRONMENT, stdio: 'inherit' });
+// NativeWind's Metro plugin evaluates the phone's app.config.ts, so this export needs API_URL too.
+execSync('expo export dev/preview --platform web', {
+  env: EXPORT_ENVIRONMENT,
+  stdio: ['ignore', 'ignore', 'inherit'],
+});

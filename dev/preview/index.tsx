@@ -11,6 +11,16 @@ import { createBrowserAdapters } from './browserAdapters';
 // react-native-web lacks this function, which the bottom sheet's text input calls on blur.
 Object.assign(TextInput.State, { currentlyFocusedInput: () => document.activeElement });
 
+// A browser follows a touch with a click, which could land on a panel that the touch opened.
+document.addEventListener(
+  'touchend',
+  (event) => {
+    if (event.target instanceof Element && event.target.closest('[data-testid="drawing-canvas"]'))
+      event.preventDefault();
+  },
+  { passive: false },
+);
+
 const adapters = createBrowserAdapters();
 
 registerRootComponent(() => <AppRoot adapters={adapters} />);

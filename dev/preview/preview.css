@@ -16,11 +16,18 @@ body {
   overflow: clip;
 }
 
+/* A covered screen keeps its layout on a phone. Without one, its list would mount every row. */
+#root [style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}
+
 #root * {
   scrollbar-width: none;
 }
 
 #keyboard {
+  box-sizing: border-box;
   display: grid;
   flex: none;
   gap: 6px;

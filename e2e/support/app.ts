@@ -5,6 +5,8 @@ import type { ProjectContents } from '@/types/project.types';
 import type { PreviewOptions } from '@dev/preview/previewOptions';
 import { buildStoredEntries } from '@dev/testing/storedEntries';
 
+const SETTLE_FRAME_COUNT = 5;
+
 export interface AppSetup {
   path?: string;
   projects?: readonly ProjectContents[];
@@ -55,9 +57,20 @@ export const getField = (page: Page, name: string | RegExp) =>
 export const getText = (page: Page, text: string | RegExp) =>
   page.getByText(text, { exact: true }).filter({ visible: true }).first();
 
-export const tapButton = (page: Page, name: string | RegExp) => getButton(page, name).tap();
+/** The keyboard, a sheet or a scroll can start to move the control a few frames after an action. */
+async function tapSettledControl(control: Locator) {
+  await control.hover({ trial: true });
+  await control.page().evaluate(async (frameCount) => {
+    for (let frameIndex = 0; frameIndex < frameCount; frameIndex += 1)
+      await new Promise(requestAnimationFrame);
+  }, SETTLE_FRAME_COUNT);
+  await control.tap();
+}
+
+export const tapButton = (page: Page, name: string | RegExp) =>
+  tapSettledControl(getButton(page, name));
 export const selectOption = (page: Page, name: string | RegExp) =>
-  page.getByRole('radio', { name, exact: true }).tap();
+  tapSettledControl(page.getByRole('radio', { name, exact: true }));
 
 /** Fills fields by their accessible names, in order. */
 export async function fillFields(page: Page, textsByName: Record<string, string>) {
