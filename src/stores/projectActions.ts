@@ -1,3 +1,5 @@
+import { shallow } from 'zustand/vanilla/shallow';
+
 import { resolvePriceUnits, type PriceResolution } from '@/lib/projects/priceReview';
 import type { KeyIndex } from '@/services/storageKeys';
 import type { Project, ProjectContents, ProjectFields, ShareState } from '@/types/project.types';
@@ -12,10 +14,12 @@ import {
 
 /** Each action writes to storage first, and changes the state only after the write succeeds. */
 export function createProjectActions(context: ProjectActionContext) {
-  const { state, service, enqueueTask } = context;
+  const { state, service, estimates, enqueueTask } = context;
 
   async function writeProject(project: Project) {
     await service.writeProject(project);
+    const rooms = state.getState().roomLists.get(project.id)?.rooms ?? [];
+    await estimates.prepareEstimate({ project, rooms });
     setProject(context, project);
   }
 
@@ -30,6 +34,7 @@ export function createProjectActions(context: ProjectActionContext) {
       try {
         for (const { project, rooms } of contentsList) {
           await service.writeProject(project, rooms);
+          await estimates.prepareEstimate({ project, rooms });
           projects.set(project.id, project);
           roomLists.set(project.id, { rooms, unreadableRooms: [] });
           onProjectWritten?.();
@@ -62,10 +67,13 @@ export function createProjectActions(context: ProjectActionContext) {
     addProjects,
     addProject: (contents: ProjectContents) => addProjects([contents]),
 
+    /** Does nothing when no value differs, so that a shared link does not become out of date. */
     updateProject: (projectId: string, changes: Partial<ProjectFields>) =>
-      enqueueTask(async () =>
-        writeProject(markUpdated({ ...getProject(context, projectId), ...changes })),
-      ),
+      enqueueTask(async () => {
+        const current = getProject(context, projectId);
+        const project = { ...current, ...changes };
+        if (!shallow(current, project)) await writeProject(markUpdated(project));
+      }),
 
     /** Leaves `updatedAt` unchanged. */
     setShareState: (projectId: string, shareState: ShareState) =>
@@ -79,6 +87,7 @@ export function createProjectActions(context: ProjectActionContext) {
         const { rooms } = resolved;
         const changedRooms = rooms.filter((room, roomIndex) => room !== current.rooms[roomIndex]);
         await service.writeProject(project, changedRooms);
+        await estimates.prepareEstimate({ project, rooms });
         setProject(context, project, { rooms, unreadableRooms: current.unreadableRooms });
       }),
 

@@ -1,5 +1,6 @@
 import type { StoreApi } from 'zustand/vanilla';
 
+import type { EstimateCache } from '@/lib/estimate/estimateCache';
 import type { EnqueueTask } from '@/lib/taskQueue';
 import type { ProjectService, RoomList } from '@/services/project.service';
 import type { Project } from '@/types/project.types';
@@ -17,6 +18,7 @@ export type LoadedProject = RoomList & { project: Project };
 export interface ProjectActionContext {
   state: StoreApi<ProjectState>;
   service: ProjectService;
+  estimates: EstimateCache;
   /** Every action runs in this queue, so that each one reads the result of the one before. */
   enqueueTask: EnqueueTask;
 }
@@ -35,7 +37,9 @@ export function setProject({ state }: ProjectActionContext, project: Project, ro
 }
 
 export async function readRoomList(context: ProjectActionContext, projectId: string) {
-  const roomList = await context.service.readRooms(getProject(context, projectId));
+  const project = getProject(context, projectId);
+  const roomList = await context.service.readRooms(project);
+  await context.estimates.prepareEstimate({ project, rooms: roomList.rooms });
   context.state.setState(({ roomLists }) => ({
     roomLists: new Map(roomLists).set(projectId, roomList),
   }));

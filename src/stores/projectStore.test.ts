@@ -169,6 +169,12 @@ test('a record that could not be read back is never written', async () => {
   expect(device.storage.writtenKeys).toEqual([]);
 });
 
+test('an update that changes no value writes nothing', async () => {
+  const device = createDevice();
+  await (await startStores(device)).projects.updateProject(HOUSE_ID, { name: 'House' });
+  expect(device.storage.writtenKeys).toEqual([]);
+});
+
 test('the start reads no room', async () => {
   const device = createDevice();
   const getItems = jest.spyOn(device.storage, 'getItems');

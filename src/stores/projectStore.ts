@@ -13,6 +13,11 @@ export function createProjectStore(services: Services) {
     unreadableProjects: [],
     roomLists: new Map(),
   }));
-  const context = { state, service: services.projects, enqueueTask: createTaskQueue() };
+  const context = {
+    state,
+    service: services.projects,
+    estimates: services.estimates,
+    enqueueTask: createTaskQueue(),
+  };
   return { state, ...createProjectActions(context), ...createRoomActions(context) };
 }

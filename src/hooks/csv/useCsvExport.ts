@@ -1,5 +1,4 @@
 import { formatISO } from 'date-fns/formatISO';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useServices, useStores } from '@/hooks/app/useAppContext';
@@ -19,7 +18,6 @@ export function useCsvExport() {
   const stores = useStores();
   const { postToast, requestChoice } = useFeedback();
   const { loadReviewedProject } = useProjectChecks();
-  const [isExporting, setIsExporting] = useState(false);
 
   async function shareProjects(projectIds: readonly string[], fileTitle?: string) {
     const projects: ProjectContents[] = [];
@@ -69,7 +67,6 @@ export function useCsvExport() {
   }
 
   async function runExport(share: () => Promise<void>): Promise<void> {
-    setIsExporting(true);
     try {
       await share();
     } catch {
@@ -80,12 +77,10 @@ export function useCsvExport() {
       });
       if (choice === 'retry') await runExport(share);
     }
-    setIsExporting(false);
   }
 
   return {
     exportProject: (projectId: string) => runExport(() => shareProjects([projectId])),
     exportAllProjects: () => runExport(shareAllProjects),
-    isExporting,
   };
 }

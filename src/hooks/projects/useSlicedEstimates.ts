@@ -1,12 +1,10 @@
 import { useEffect, useMemo, useState } from 'react';
 
 import { calculateProjectEstimate, type Estimate } from '@/lib/estimate/estimate';
-import { calculateSlicedEstimate } from '@/lib/estimate/slicedEstimate';
+import { calculateSlicedEstimate, MAX_IMMEDIATE_ROOM_COUNT } from '@/lib/estimate/slicedEstimate';
 import { runInSlices, type SlicedTask } from '@/lib/slicedTask';
 import type { Pricing } from '@/types/project.types';
 import type { Room } from '@/types/room.types';
-
-const MAX_IMMEDIATE_ROOM_COUNT = 200;
 
 interface EstimateRequest {
   pricing: Pricing;

@@ -91,6 +91,7 @@ export function useRoomDraft(contents: ProjectContents, initial: InitialDraft) {
   const discardDraft = () => deleteDraft(draft).catch(() => undefined);
 
   async function saveRoom(validRoom: Room) {
+    if (!hasUnsavedChanges) return true;
     if (!(await roomActions.saveRoom(validRoom))) return false;
     await discardDraft();
     playHaptic('success');

@@ -1,7 +1,9 @@
+import { runInSlices } from '@/lib/slicedTask';
 import type { Pricing, ProjectContents } from '@/types/project.types';
 import type { Room } from '@/types/room.types';
 
 import { calculateProjectEstimate, combineEstimates, type Estimate } from './estimate';
+import { calculateSlicedEstimate, MAX_IMMEDIATE_ROOM_COUNT } from './slicedEstimate';
 
 interface CacheEntry {
   pricingKey: string;
@@ -11,10 +13,12 @@ interface CacheEntry {
 
 export interface EstimateCache {
   getEstimate: (contents: ProjectContents) => Estimate;
+  /** Fills the cache for a large project in slices, so that `getEstimate` does not block. */
+  prepareEstimate: (contents: ProjectContents) => Promise<void>;
 }
 
 /** Equal for two pricings exactly when they give the same estimates. */
-export function getPricingKey(pricing: Pricing): string {
+function getPricingKey(pricing: Pricing): string {
   const { displayUnit, currency, pricePerUnit, bufferPct, areaBasis, loadFactorPct } = pricing;
   return [displayUnit, currency, pricePerUnit, bufferPct, areaBasis, loadFactorPct].join(':');
 }
@@ -73,6 +77,14 @@ export function createEstimateCache(): EstimateCache {
           : calculateProjectEstimate(project, rooms);
       entriesByProjectId.set(project.id, { pricingKey, rooms, estimate });
       return estimate;
+    },
+
+    async prepareEstimate({ project, rooms }) {
+      const pricingKey = getPricingKey(project);
+      const isCached = entriesByProjectId.get(project.id)?.pricingKey === pricingKey;
+      if (isCached || rooms.length <= MAX_IMMEDIATE_ROOM_COUNT) return;
+      const estimate = await runInSlices(calculateSlicedEstimate(project, rooms));
+      entriesByProjectId.set(project.id, { pricingKey, rooms, estimate });
     },
   };
 }

@@ -119,6 +119,13 @@ test('4 m saved in feet and back ten times is still 4000 mm', async () => {
   expect(JSON.parse(storedValue).data.lengthMm).toBe(4000);
 });
 
+test('saving an unchanged room writes nothing', async () => {
+  const device = await renderProject(buildProject({}, [STUDY]));
+  await pressButton(/^Study,/);
+  await pressButton('Save room');
+  expect(device.storage.writtenKeys).toEqual([]);
+});
+
 test('an untouched editor closes without a question', async () => {
   await openNewRoom();
   await pressButton('Close');
