@@ -19,7 +19,7 @@ export function LinkPanel({ url, actions }: { url: string; actions: ShareActions
           </AppText>
         </View>
       </Field>
-      <View className="flex-row flex-wrap gap-3">
+      <View className="flex-row flex-wrap-reverse gap-3">
         <Button
           label={t('actions.copy')}
           icon={Copy}

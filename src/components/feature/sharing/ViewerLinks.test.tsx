@@ -21,7 +21,10 @@ jest.mock('expo-linking', () => ({
 const linkListeners = new Set();
 
 /** A null `path` makes the router ask the operating system for the URL, as it does on a phone. */
-async function launchApp(url, initialUrlPromise = Promise.resolve(url)) {
+async function launchApp(
+  url,
+  { initialUrlPromise = Promise.resolve(url), device = createMemoryDevice() } = {},
+) {
   jest.mocked(getLinkingURL).mockReturnValue(url);
   jest
     .mocked(clearInitialURL)
@@ -31,7 +34,6 @@ async function launchApp(url, initialUrlPromise = Promise.resolve(url)) {
     linkListeners.add(listener);
     return { remove: () => linkListeners.delete(listener) };
   });
-  const device = createMemoryDevice();
   device.api.storeShare(OWNER_EMAIL, buildSnapshot(HOUSE).payload, SHARE_ID);
   await renderApp({ device, path: null });
   await advanceTime();
@@ -60,7 +62,24 @@ describe.each([WEB_URL, `${WEB_URL}?utm_source=mail`, `floorsum://s/${SHARE_ID}`
 });
 
 test("a cold start opens the link when getInitialURL exceeds the router's timeout", async () => {
-  await launchApp(WEB_URL, new Promise(() => undefined));
+  await launchApp(WEB_URL, { initialUrlPromise: new Promise(() => undefined) });
+  expect(await screen.findByText('View only')).toBeOnTheScreen();
+});
+
+test('a link that arrives while stored data is loading opens afterwards', async () => {
+  const device = createMemoryDevice();
+  device.storage.getAllKeys = () => new Promise((resolve) => setTimeout(resolve, 1000, []));
+  await launchApp(null, { device });
+  await openUrl(WEB_URL);
+  await advanceTime(1000);
+  expect(await screen.findByText('View only')).toBeOnTheScreen();
+});
+
+test('a link opens after a failed load of stored data is retried', async () => {
+  const device = createMemoryDevice();
+  jest.spyOn(device.storage, 'getAllKeys').mockRejectedValueOnce(new Error('getAllKeys failed'));
+  await launchApp(WEB_URL, { device });
+  await pressButton('Try again');
   expect(await screen.findByText('View only')).toBeOnTheScreen();
 });
 

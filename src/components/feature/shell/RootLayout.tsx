@@ -22,21 +22,21 @@ function RootNavigator() {
   const isMotionReduced = useReducedMotion();
   const hasOpenSheet = useHasOpenSheet();
 
-  if (status === 'loading') return null;
-  if (status === 'failed') {
-    return (
-      <StatusMessage
-        icon={DatabaseZap}
-        isError
-        title={t('loadFailure.title')}
-        message={t('loadFailure.message')}
-      >
-        <Button label={t('actions.tryAgain')} onPress={reloadData} />
-      </StatusMessage>
-    );
-  }
+  const loadFailure = status === 'failed' && (
+    <StatusMessage
+      icon={DatabaseZap}
+      isError
+      title={t('loadFailure.title')}
+      message={t('loadFailure.message')}
+    >
+      <Button label={t('actions.tryAgain')} onPress={reloadData} />
+    </StatusMessage>
+  );
+
   return (
     <Stack
+      // The navigator mounts before the data loads, or a link that arrives meanwhile would be lost.
+      screenLayout={({ children }) => <>{status === 'ready' ? children : loadFailure}</>}
       screenOptions={{
         headerShown: false,
         animation: isMotionReduced ? 'none' : 'default',
