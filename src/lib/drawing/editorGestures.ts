@@ -4,7 +4,7 @@ import type { Drawing } from '@/types/drawing.types';
 import { MIN_VERTEX_COUNT, type Vertex } from '@/types/room.types';
 
 import { appendVertex, clearSelection, splitSide } from './editorCommands';
-import { commitDrawing, type EditorState, type VertexGesture } from './editorState';
+import { commitDrawing, type EditorState } from './editorState';
 import { panView } from './editorView';
 import { deleteVertex, moveVertex, roundVertex } from './edits';
 import { findTouchedVertex, type TouchTarget } from './hitTesting';

@@ -21,6 +21,8 @@ type Box = Size & { center: ScreenPoint };
 
 /** A shorter side is labelled only while it is edited or has the selected vertex. */
 const MIN_LABELLED_SIDE_PX = 30;
+/** With more vertices in view, every side counts as short: no label would be legible. */
+const MAX_LABELLED_VERTEX_COUNT = 100;
 const HANDLE_SIZE_PX = 16;
 /** Between a side and a label that does not fit on it. */
 const LABEL_GAP_PX = 10;
@@ -70,6 +72,7 @@ function isSideActive(state: EditorState, sideIndex: number): boolean {
 function createCenteredLabels(
   state: EditorState,
   canvasSize: Size,
+  minSidePx: number,
   formatLabel: LabelFormat,
 ): SideLabel[] {
   const { viewport, lengthEntry } = state;
@@ -78,7 +81,7 @@ function createCenteredLabels(
     // A label on the dashed closing edge would catch the taps that add the next vertex.
     if (!drawing.isClosed && !lengthEntry && sideIndex === drawing.vertices.length - 1) return [];
     const lengthMm = getSideLength(drawing, sideIndex);
-    const isShort = lengthMm * viewport.pixelsPerMm < MIN_LABELLED_SIDE_PX;
+    const isShort = lengthMm * viewport.pixelsPerMm < minSidePx;
     if (isShort && !isSideActive(state, sideIndex)) return [];
     const midpoint = toScreenPoint(
       viewport,
@@ -129,7 +132,8 @@ export function layoutSideLabels(state: EditorState, formatLabel: LabelFormat): 
     if (placement) labels.push(placement);
   };
 
-  const centeredLabels = createCenteredLabels(state, canvasSize, formatLabel);
+  const minSidePx = handles.length > MAX_LABELLED_VERTEX_COUNT ? Infinity : MIN_LABELLED_SIDE_PX;
+  const centeredLabels = createCenteredLabels(state, canvasSize, minSidePx, formatLabel);
   const isActive = ({ sideIndex }: SideLabel) => isSideActive(state, sideIndex);
   const displacedLabels: SideLabel[] = [];
   for (const label of centeredLabels.filter(isActive)) placeLabel(label, true);
