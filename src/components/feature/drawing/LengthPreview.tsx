@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { useFormatter } from '@/hooks/app/useAppContext';
-import { useAnnouncement } from '@/hooks/drawing/useAnnouncement';
+import { useAnnouncement } from '@/hooks/app/useAnnouncement';
 import type { EntryOutcome } from '@/lib/drawing/lengthEntry';
 import { describeCurrentLength, describeSideChange } from '@/lib/drawing/lengthMessages';
 import { convertArea } from '@/lib/estimate/figures';

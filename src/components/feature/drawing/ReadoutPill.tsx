@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
 import { mergeClassNames } from '@/components/ui/mergeClassNames';
-import { useAnnouncement } from '@/hooks/drawing/useAnnouncement';
+import { useAnnouncement } from '@/hooks/app/useAnnouncement';
 import { SHADOWS } from '@/theme/tokens';
 
 interface ReadoutPillProps {

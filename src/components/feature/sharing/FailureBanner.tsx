@@ -3,7 +3,7 @@ import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ComponentProps } from 'react';
 
 import { Banner } from '@/components/ui/Banner';
-import { useAnnouncement } from '@/hooks/drawing/useAnnouncement';
+import { useAnnouncement } from '@/hooks/app/useAnnouncement';
 import { useFailureText } from '@/hooks/sharing/useFailureText';
 import type { ApiFailure } from '@/types/share.types';
 
