@@ -6,6 +6,9 @@ import { runInSlices, type SlicedTask } from '@/lib/slicedTask';
 import type { Pricing } from '@/types/project.types';
 import type { Room } from '@/types/room.types';
 
+/** Lets the keystroke that changed the requests render before the first slice runs. */
+const START_DELAY_MS = 50;
+
 interface EstimateRequest {
   pricing: Pricing;
   rooms: readonly Room[];
@@ -36,13 +39,18 @@ export function useSlicedEstimates(requests: readonly EstimateRequest[]): Estima
   useEffect(() => {
     if (immediateEstimates) return;
     const controller = new AbortController();
-    runInSlices(calculateEstimates(requests), { signal: controller.signal }).then(
-      (estimates) => setSliced({ requests, estimates }),
-      (error: unknown) => {
-        if (!controller.signal.aborted) throw error;
-      },
-    );
-    return () => controller.abort();
+    const timeoutId = setTimeout(() => {
+      runInSlices(calculateEstimates(requests), { signal: controller.signal }).then(
+        (estimates) => setSliced({ requests, estimates }),
+        (error: unknown) => {
+          if (!controller.signal.aborted) throw error;
+        },
+      );
+    }, START_DELAY_MS);
+    return () => {
+      clearTimeout(timeoutId);
+      controller.abort();
+    };
   }, [immediateEstimates, requests]);
 
   return immediateEstimates ?? (sliced?.requests === requests ? sliced.estimates : null);
