@@ -9,7 +9,7 @@ const SHUTDOWN_TIMEOUT_MS = 20_000;
 
 type ServerDependencies = Omit<AppDependencies, 'dataSource'>;
 
-export interface RunningServer {
+interface RunningServer {
   port: number;
   /** Stops accepting connections, waits for requests in progress and closes the database pool. */
   close: () => Promise<void>;

@@ -49,9 +49,9 @@ describe('the estimate page', () => {
     expect(getText(page, 'details ul')).toBe('A 4 m B 5 m C 3 m');
   });
 
-  test('shows the area as the large figure when nothing has a price', async ({ owner }) => {
+  test('leads with the basis area when nothing has a price', async ({ owner }) => {
     const page = await openSharePage(owner, createPayload({ summary: { cost: null } }));
-    expect(getText(page, '.headline')).toBe('175.45 sq ft');
+    expect(getText(page, '.headline')).toBe('159.50 sq ft');
   });
 
   test('marks a room with no price in a priced estimate', async ({ owner }) => {

@@ -16,10 +16,9 @@ const BASIS_DESCRIPTIONS: Record<SharePayload['project']['areaBasis'], string> =
   loaded: 'the floor and its walls, plus a share of common areas',
 };
 
-function createHeadline({ cost, quantity, areaUnit, basisLabel, wasteFraction }: ShareSummary) {
+function createHeadline({ cost, basisArea, areaUnit, basisLabel }: ShareSummary) {
   if (cost !== null) return { label: 'Estimated cost', figure: cost, unit: null };
-  const label = wasteFraction > 0 ? 'Area with buffer' : `${basisLabel} area`;
-  return { label, figure: quantity, unit: areaUnit };
+  return { label: `${basisLabel} area`, figure: basisArea, unit: areaUnit };
 }
 
 function createTotalsNotes({ otherBases, areaUnit, wasteFraction, wasteCost }: ShareSummary) {
