@@ -8,7 +8,12 @@ import { AppRoot } from '@/AppRoot';
 
 import { createBrowserAdapters } from './browserAdapters';
 
-// react-native-web lacks this function, which the bottom sheet's text input calls on blur.
+// react-native-web lacks these two functions of React Native's text input.
+Object.assign(HTMLInputElement.prototype, {
+  setSelection(this: HTMLInputElement, startIndex: number, endIndex: number) {
+    this.setSelectionRange(startIndex, endIndex);
+  },
+});
 Object.assign(TextInput.State, { currentlyFocusedInput: () => document.activeElement });
 
 // A browser follows a touch with a click, which could land on a panel that the touch opened.

@@ -18,3 +18,6 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
 
 // The test renderer has no native views, so the sheet would warn that its scroll view has no handle.
 jest.mock('@gorhom/bottom-sheet/src/utilities/findNodeHandle', () => ({ findNodeHandle: () => 1 }));
+
+// React Native's mock of the text input lacks this method.
+require('react-native').TextInput.prototype.setSelection = jest.fn();

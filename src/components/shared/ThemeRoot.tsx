@@ -1,3 +1,4 @@
+import { NavigationBar } from 'expo-navigation-bar';
 import { StatusBar } from 'expo-status-bar';
 import { setBackgroundColorAsync } from 'expo-system-ui';
 import { vars } from 'nativewind';
@@ -25,6 +26,7 @@ const CSS_VARIABLES = {
 export function ThemeRoot({ children }: { children: ReactNode }) {
   const scheme = useAppearance();
   const palette = PALETTES[scheme];
+  const barContentStyle = scheme === 'dark' ? 'light' : 'dark';
 
   useEffect(() => {
     void setBackgroundColorAsync(palette.background);
@@ -33,7 +35,8 @@ export function ThemeRoot({ children }: { children: ReactNode }) {
   return (
     <I18nextProvider i18n={i18n}>
       <PaletteContext value={palette}>
-        <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
+        <StatusBar style={barContentStyle} />
+        <NavigationBar style={barContentStyle} />
         <View className="flex-1 bg-background" style={CSS_VARIABLES[scheme]}>
           {children}
         </View>

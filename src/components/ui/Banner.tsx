@@ -1,6 +1,8 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { View } from 'react-native';
 
+import { useAnnouncement } from '@/hooks/app/useAnnouncement';
+
 import { AppText } from './AppText';
 import { Button } from './Button';
 import { Icon } from './Icon';
@@ -16,9 +18,10 @@ interface BannerProps {
 
 export function Banner({ title, message, tint, icon, actions = [] }: BannerProps) {
   const { className, tone } = TINTS[tint];
+  useAnnouncement(title);
   return (
     <View className={`gap-2.5 rounded-card p-3.5 ${className}`}>
-      <View accessible role="alert" aria-live="polite" className="flex-row items-center gap-3">
+      <View accessible role="alert" className="flex-row items-center gap-3">
         {icon && <Icon icon={icon} tone={tone} />}
         <View className="flex-1">
           <AppText variant="label" tone={tone} className="font-title">

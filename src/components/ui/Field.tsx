@@ -1,6 +1,7 @@
 import { createContext, use, useRef, type ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { useAnnouncement } from '@/hooks/app/useAnnouncement';
 import { FocusedFieldContext } from '@/hooks/app/useFieldScrolling';
 
 import { AppText } from './AppText';
@@ -24,6 +25,7 @@ export interface FieldProps {
 export function Field({ label, error, hint, footer, className, children }: FieldProps) {
   const frameRef = useRef<View>(null);
   const setFocusedField = use(FocusedFieldContext);
+  useAnnouncement(error);
   const message = error ?? hint;
   return (
     <View ref={frameRef} collapsable={false} className={mergeClassNames('gap-1.5', className)}>
@@ -38,7 +40,6 @@ export function Field({ label, error, hint, footer, className, children }: Field
           variant="small"
           tone={error ? 'danger' : 'muted'}
           role={error ? 'alert' : undefined}
-          aria-live="polite"
         >
           {message}
         </AppText>

@@ -10,7 +10,7 @@ import {
   type ReactNode,
   type Ref,
 } from 'react';
-import { Pressable, TextInput, type TextInputProps } from 'react-native';
+import { Platform, Pressable, TextInput, type TextInputProps } from 'react-native';
 
 import { usePalette } from '@/hooks/app/usePalette';
 
@@ -57,6 +57,7 @@ export function InputBox({
   isLarge = false,
   className,
   autoFocus = false,
+  selectTextOnFocus = isNumeric,
   onFocus,
   onBlur,
   ...inputProps
@@ -106,11 +107,15 @@ export function InputBox({
         aria-label={label}
         autoFocus={autoFocus && !sheet}
         keyboardType={isNumeric ? 'decimal-pad' : 'default'}
-        selectTextOnFocus={isNumeric}
+        // On Android this prop selects again at the next layout, which can be in mid-typing.
+        selectTextOnFocus={selectTextOnFocus && Platform.OS === 'ios'}
         autoCorrect={false}
         maxFontSizeMultiplier={MAX_FONT_SCALE}
         placeholderTextColor={palette.muted}
         cursorColor={palette.accent}
+        selectionHandleColor={palette.accent}
+        // iOS lightens the colour itself, and also uses it for the caret.
+        selectionColor={Platform.OS === 'ios' ? palette.accent : palette.floor}
         style={NO_OUTLINE}
         className={mergeClassNames(
           'min-h-11 w-0 flex-1 p-0 text-[1.0625rem] text-foreground',
@@ -120,6 +125,7 @@ export function InputBox({
         )}
         onFocus={(event) => {
           changeFocus(true);
+          if (selectTextOnFocus) inputRef.current?.setSelection(0, inputProps.value?.length ?? 0);
           onFocus?.(event);
         }}
         onBlur={(event) => {

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { Pressable, StyleSheet } from 'react-native';
 import Animated, { FadeIn, FadeOut } from 'react-native-reanimated';
 
+import { useAnnouncement } from '@/hooks/app/useAnnouncement';
 import { TRANSITION_MS } from '@/theme/tokens';
 
 interface OverlayProps {
@@ -15,11 +16,13 @@ interface OverlayProps {
 
 /** The full-screen modal layer of sheets and dialogs. A tap on its scrim calls `onDismiss`. */
 export function Overlay({ role, label, isHidden = false, onDismiss, children }: OverlayProps) {
+  useAnnouncement(label);
   return (
     <Animated.View
       role={role}
       aria-label={label}
       aria-modal={!isHidden}
+      accessibilityViewIsModal={!isHidden}
       aria-hidden={isHidden}
       onAccessibilityEscape={onDismiss}
       entering={FadeIn.duration(TRANSITION_MS)}

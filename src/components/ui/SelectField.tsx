@@ -9,13 +9,12 @@ interface SelectFieldProps {
   label: string;
   value: string;
   onPress: () => void;
-  className?: string;
 }
 
 /** A field that shows the current choice and opens a picker. */
-export function SelectField({ label, value, onPress, className }: SelectFieldProps) {
+export function SelectField({ label, value, onPress }: SelectFieldProps) {
   return (
-    <Field label={label} className={className}>
+    <Field label={label}>
       <Touchable
         label={`${label}: ${value}`}
         onPress={onPress}

@@ -5,8 +5,9 @@ import { AccessibilityInfo } from 'react-native';
 const ANNOUNCEMENT_DELAY_MS = 600;
 
 /** Has screen readers speak `text` once it has stopped changing. iOS has no live regions. */
-export function useAnnouncement(text: string): void {
+export function useAnnouncement(text: string | undefined): void {
   useEffect(() => {
+    if (text === undefined) return;
     const timeout = setTimeout(
       () => AccessibilityInfo.announceForAccessibility(text),
       ANNOUNCEMENT_DELAY_MS,

@@ -3,7 +3,6 @@ import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ComponentProps } from 'react';
 
 import { Banner } from '@/components/ui/Banner';
-import { useAnnouncement } from '@/hooks/app/useAnnouncement';
 import { useFailureText } from '@/hooks/sharing/useFailureText';
 import type { ApiFailure } from '@/types/share.types';
 
@@ -13,11 +12,9 @@ interface FailureBannerProps extends Pick<ComponentProps<typeof Banner>, 'action
 
 export function FailureBanner({ failure, actions }: FailureBannerProps) {
   const describeFailure = useFailureText();
-  const text = describeFailure(failure);
-  useAnnouncement(text.title);
   return (
     <Banner
-      {...text}
+      {...describeFailure(failure)}
       tint="danger"
       icon={failure.kind === 'connection' ? WifiOff : CircleAlert}
       actions={actions}
