@@ -16,10 +16,19 @@ export type ProjectService = ReturnType<typeof createProjectService>;
 export function createProjectService(records: RecordService) {
   let roomKeysByProjectId: KeyIndex['roomKeysByProjectId'] = new Map();
 
+  const writeRooms = (rooms: readonly Room[]) =>
+    records.writeRecords(
+      rooms.map((room) => [getRoomKey(room.projectId, room.id), room]),
+      roomSchema,
+    );
+
   return {
-    readProjects(keyIndex: KeyIndex) {
+    writeRooms,
+
+    async readProjects() {
+      const keyIndex = await records.readKeyIndex();
       roomKeysByProjectId = keyIndex.roomKeysByProjectId;
-      return records.readRecords(keyIndex.projectKeys, projectSchema);
+      return { keyIndex, ...(await records.readRecords(keyIndex.projectKeys, projectSchema)) };
     },
 
     /**
@@ -37,10 +46,7 @@ export function createProjectService(records: RecordService) {
 
     /** Writes the rooms first, so that a stored project never lacks one of its rooms. */
     async writeProject(project: Project, changedRooms: readonly Room[] = []) {
-      await records.writeRecords(
-        changedRooms.map((room) => [getRoomKey(project.id, room.id), room]),
-        roomSchema,
-      );
+      await writeRooms(changedRooms);
       await records.writeRecords([[getProjectKey(project.id), project]], projectSchema);
     },
 

@@ -15,7 +15,7 @@ const envelopeSchema = z.object({
   data: z.unknown().optional(),
 });
 
-export interface ReadResult<Data> {
+interface ReadResult<Data> {
   recordsById: Map<string, Data>;
   unreadableRecords: UnreadableRecord[];
 }

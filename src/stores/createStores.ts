@@ -24,9 +24,8 @@ export function createStores(services: Services) {
 
   /** Loads everything except rooms. Rejects when the list of stored keys cannot be read. */
   async function loadStoredData() {
-    const keyIndex = await services.records.readKeyIndex();
+    const keyIndex = await stores.projects.loadProjects();
     await Promise.all([
-      stores.projects.loadProjects(keyIndex),
       stores.spaceTypes.loadSpaceTypes(keyIndex),
       stores.settings.loadSettings(),
       stores.drafts.loadDrafts(keyIndex),

@@ -1,12 +1,12 @@
 import { createStore } from 'zustand/vanilla';
 
-export interface DialogChoice<Value extends string> {
+interface DialogChoice<Value extends string> {
   value: Value;
   label: string;
   variant?: 'primary' | 'secondary' | 'danger';
 }
 
-export interface DialogRequest<Value extends string = string> {
+interface DialogRequest<Value extends string = string> {
   title: string;
   message: string;
   choices: readonly DialogChoice<Value>[];
@@ -14,7 +14,7 @@ export interface DialogRequest<Value extends string = string> {
   cancelLabel?: string;
 }
 
-export interface Toast {
+interface Toast {
   message: string;
   action?: { label: string; onPress: () => unknown };
 }

@@ -1,7 +1,6 @@
 import { shallow } from 'zustand/vanilla/shallow';
 
 import { resolvePriceUnits, type PriceResolution } from '@/lib/projects/priceReview';
-import type { KeyIndex } from '@/services/storageKeys';
 import type { Project, ProjectContents, ProjectFields, ShareState } from '@/types/project.types';
 
 import {
@@ -46,10 +45,12 @@ export function createProjectActions(context: ProjectActionContext) {
   }
 
   return {
-    loadProjects: (keyIndex: KeyIndex) =>
+    /** Resolves to the stored keys, read in the queue so that no pending write makes them stale. */
+    loadProjects: () =>
       enqueueTask(async () => {
-        const { recordsById, unreadableRecords } = await service.readProjects(keyIndex);
+        const { keyIndex, recordsById, unreadableRecords } = await service.readProjects();
         state.setState({ projects: recordsById, unreadableProjects: unreadableRecords });
+        return keyIndex;
       }),
 
     /** Resolves to the project with its rooms, reading them from storage on the first call. */
@@ -95,6 +96,7 @@ export function createProjectActions(context: ProjectActionContext) {
     deleteProject: (projectId: string) =>
       enqueueTask(async () => {
         await service.removeProject(projectId);
+        estimates.removeEstimate(projectId);
         state.setState(({ projects, roomLists, unreadableProjects }) => ({
           roomLists: new Map([...roomLists].filter(([id]) => id !== projectId)),
           projects: new Map([...projects].filter(([id]) => id !== projectId)),

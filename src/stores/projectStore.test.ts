@@ -1,4 +1,5 @@
 import { createProjectContents } from '@/lib/projects/projectFactory';
+import { getShareStatus } from '@/lib/projects/shareStatus';
 import { createMemoryDevice } from '@dev/adapters/memoryAdapters';
 import {
   buildProject,
@@ -90,6 +91,25 @@ describe('an interrupted write', () => {
     expect(await interruptAtEveryWrite(action)).toEqual(expected);
   });
 
+  test('after the room write shows the stored room on screen', async () => {
+    const device = createDevice();
+    const { projects } = await startStores(device);
+    device.storage.remainingWriteCount = 1;
+    await expect(projects.saveRoom({ ...ROOM_A, label: 'X' })).rejects.toThrow();
+    expect((await projects.loadProject(HOUSE_ID)).rooms[0].label).toBe('X');
+  });
+
+  test('marks a shared project as changed before its room changes', async () => {
+    const project = { ...HOUSE.project, shareId: 'link', sharedAt: HOUSE.project.updatedAt };
+    const device = createMemoryDevice(buildStoredEntries([{ ...HOUSE, project }]));
+    device.storage.remainingWriteCount = 1;
+    await expect(
+      (await startStores(device)).projects.saveRoom({ ...ROOM_A, label: 'X' }),
+    ).rejects.toThrow();
+    const reopened = await (await startStores(device)).projects.loadProject(HOUSE_ID);
+    expect(getShareStatus(reopened.project)).toBe('changed');
+  });
+
   test('while reordering restores the order on screen', async () => {
     const device = createDevice();
     const { projects } = await startStores(device);
@@ -160,6 +180,12 @@ test('concurrent edits of one project all apply', async () => {
     projects.moveRoom(HOUSE_ID, ROOM_A.id, 1),
   ]);
   expect(await describeNextStart(device)).toBe('Home: C A, Shed: S');
+});
+
+test('a reload during a write keeps the new project in the list', async () => {
+  const { projects, loadStoredData } = await startStores(createDevice());
+  await Promise.all([projects.addProject(buildProject({}, [buildRoom('L')])), loadStoredData()]);
+  expect(projects.state.getState().projects.size).toBe(3);
 });
 
 test('a record that could not be read back is never written', async () => {

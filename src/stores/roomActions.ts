@@ -1,6 +1,7 @@
+import { getShareStatus } from '@/lib/projects/shareStatus';
+import type { RoomList } from '@/services/project.service';
 import type { Project } from '@/types/project.types';
 import type { Room } from '@/types/room.types';
-import type { RoomList } from '@/services/project.service';
 
 import {
   loadProject,
@@ -19,11 +20,26 @@ function insertRoom(rooms: readonly Room[], room: Room, roomIndex: number): Room
 export function createRoomActions(context: ProjectActionContext) {
   const { service, enqueueTask } = context;
 
-  async function writeRoomList(current: Project, roomList: RoomList, changedRooms: Room[] = []) {
+  async function writeRoomOrder(current: Project, roomList: RoomList) {
     const roomOrder = [...roomList.rooms, ...roomList.unreadableRooms].map(({ id }) => id);
     const project = markUpdated({ ...current, roomOrder });
-    await service.writeProject(project, changedRooms);
+    await service.writeProject(project);
     setProject(context, project, roomList);
+  }
+
+  /** Runs `writeRoom`, which makes storage hold `roomList`, and then writes the project. */
+  async function changeRoom(current: Project, roomList: RoomList, writeRoom: () => Promise<void>) {
+    const project = markUpdated(current);
+    // Marked first, so that an interruption cannot leave a changed room behind a current link.
+    if (getShareStatus(current) === 'shared') await service.writeProject(project);
+    await writeRoom();
+    try {
+      await writeRoomOrder(project, roomList);
+    } catch (error) {
+      // The room's change is stored, and the state shows what the next start would.
+      setProject(context, project, roomList);
+      throw error;
+    }
   }
 
   return {
@@ -36,21 +52,20 @@ export function createRoomActions(context: ProjectActionContext) {
         const nextRooms = rooms.some(({ id }) => id === room.id)
           ? rooms.map((current) => (current.id === room.id ? room : current))
           : insertRoom(rooms, room, newIndex);
-        await writeRoomList(project, { rooms: nextRooms, unreadableRooms }, [room]);
+        await changeRoom(project, { rooms: nextRooms, unreadableRooms }, () =>
+          service.writeRooms([room]),
+        );
       }),
 
     /** Also removes an unreadable room. */
     deleteRoom: (projectId: string, roomId: string) =>
       enqueueTask(async () => {
         const { project, rooms, unreadableRooms } = await loadProject(context, projectId);
-        await service.removeRoom(projectId, roomId);
         const roomList = {
           rooms: rooms.filter(({ id }) => id !== roomId),
           unreadableRooms: unreadableRooms.filter(({ id }) => id !== roomId),
         };
-        // The room is gone from storage even if the project write fails, so the state follows now.
-        setProject(context, markUpdated(project), roomList);
-        await writeRoomList(project, roomList);
+        await changeRoom(project, roomList, () => service.removeRoom(projectId, roomId));
       }),
 
     /** Changes the state before the write, so that a dropped card does not jump back. */
@@ -63,7 +78,7 @@ export function createRoomActions(context: ProjectActionContext) {
         const roomList = { rooms: insertRoom(otherRooms, room, targetIndex), unreadableRooms };
         setProject(context, project, roomList);
         try {
-          await writeRoomList(project, roomList);
+          await writeRoomOrder(project, roomList);
         } catch (error) {
           setProject(context, project, { rooms, unreadableRooms });
           throw error;

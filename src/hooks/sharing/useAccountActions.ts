@@ -16,23 +16,23 @@ export function useAccountActions() {
   const describeFailure = useFailureText();
   const deletion = useMutation({ mutationFn: session.deleteAccount });
 
-  const isLinkLive = (shareId: string) =>
+  const isLinkRevoked = (shareId: string) =>
     shares.fetchShare(shareId).then(
-      ({ revoked }) => !revoked,
-      () => false,
+      ({ revoked }) => revoked,
+      (error: unknown) => classifyApiError(error).kind === 'notFound',
     );
 
-  /** A link that is still live belongs to another account, which needs its state to revoke it. */
+  /** Any other link can belong to another account, which needs its state to revoke it. */
   async function clearRevokedLinks() {
     await Promise.all(
       [...projects.state.getState().projects.values()].map(async ({ id, shareId }) => {
-        if (shareId !== null && !(await isLinkLive(shareId)))
+        if (shareId !== null && (await isLinkRevoked(shareId)))
           await projects.setShareState(id, NOT_SHARED);
       }),
     );
   }
 
-  /** Offers "Try again" until the server deletes the account. False when the user gives up. */
+  /** Offers "Try again" until the server deletes the account. False when the user cancels. */
   async function requestDeletion(): Promise<boolean> {
     try {
       await deletion.mutateAsync();

@@ -15,6 +15,7 @@ export interface EstimateCache {
   getEstimate: (contents: ProjectContents) => Estimate;
   /** Fills the cache for a large project in slices, so that `getEstimate` does not block. */
   prepareEstimate: (contents: ProjectContents) => Promise<void>;
+  removeEstimate: (projectId: string) => void;
 }
 
 /** Equal for two pricings exactly when they give the same estimates. */
@@ -86,5 +87,7 @@ export function createEstimateCache(): EstimateCache {
       const estimate = await runInSlices(calculateSlicedEstimate(project, rooms));
       entriesByProjectId.set(project.id, { pricingKey, rooms, estimate });
     },
+
+    removeEstimate: (projectId) => entriesByProjectId.delete(projectId),
   };
 }

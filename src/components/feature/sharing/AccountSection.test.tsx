@@ -49,11 +49,21 @@ test('a token that cannot be removed leaves the user signed in', async () => {
   expect(screen.getByText(OWNER_EMAIL)).toBeOnTheScreen();
 });
 
-test('deleting the account revokes its links, clears their share state and signs out', async () => {
+test('deleting the account revokes its links', async () => {
   const { device, shareId } = await renderSettings();
   await deleteAccount();
   expect(device.api.sharesById.get(shareId).payload).toBeNull();
+});
+
+test("deleting the account clears its projects' share state", async () => {
+  const { device } = await renderSettings();
+  await deleteAccount();
   expect(readStoredProject(device, HOUSE.project.id)).toEqual(HOUSE.project);
+});
+
+test('deleting the account signs out', async () => {
+  const { device } = await renderSettings();
+  await deleteAccount();
   expect(device.secureStorage.values.size).toBe(0);
 });
 
