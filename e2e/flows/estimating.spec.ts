@@ -112,6 +112,14 @@ test('rooms can be entered with the keypad and its toolbar alone', async ({ page
   await expect(page.getByTestId('total-area')).toHaveText('32.00 sq m');
 });
 
+test('a typed feet mark moves on to the inches', async ({ page }) => {
+  await openApp(page, { path: '/calculator' });
+  await getField(page, 'Length, feet').tap();
+  await page.keyboard.type("10'6");
+  await expect(getField(page, 'Length, feet')).toHaveValue('10');
+  await expect(getField(page, 'Length, inches')).toHaveValue('6');
+});
+
 test.describe('on a 320 × 568 screen', () => {
   test.use({ viewport: { width: 320, height: 568 } });
 

@@ -67,6 +67,10 @@ test('a unit switch leaves invalid text as typed', () => {
   expect(convertLengthInput(buildInput('12abc'), 'm', 'cm', US_LOCALE).text).toBe('12abc');
 });
 
+test('a unit switch keeps invalid inches visible', () => {
+  expect(convertLengthInput(buildInput('12', '6..'), 'ftin', 'm', US_LOCALE).text).toBe(`12' 6.."`);
+});
+
 test('carries 12 inches into feet', () => {
   expect(carryInchesToFeet(buildInput('9', '12'), US_LOCALE)).toMatchObject({
     text: '10',

@@ -14,7 +14,7 @@ export const EMPTY_LENGTH_INPUT: LengthInput = { text: '', inchesText: '', exact
 
 /** One of the text inputs of a length field. */
 export type LengthPart = 'text' | 'inchesText';
-export type LengthProblem = InputProblem & { part: LengthPart };
+type LengthProblem = InputProblem & { part: LengthPart };
 
 /** Converts to a decimal `unit`, rounded to the places that a length field accepts. */
 export function convertLength(lengthMm: number, unit: Unit): Decimal {
@@ -97,7 +97,10 @@ export function convertLengthInput(
   locale: DeviceLocale,
 ): LengthInput {
   const { value, problem } = parseLengthInput(input, fromUnit, locale);
-  return problem ? input : createLengthInput(value, toUnit, locale);
+  if (!problem) return createLengthInput(value, toUnit, locale);
+  if (toUnit === 'ftin' || input.inchesText === '') return input;
+  // Hiding the inches would turn invalid input into a valid, different length.
+  return { ...EMPTY_LENGTH_INPUT, text: `${input.text}' ${input.inchesText}"` };
 }
 
 /** Moves inches of 12 or more into the feet. Returns null when there is nothing to move. */

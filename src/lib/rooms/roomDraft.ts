@@ -5,10 +5,11 @@ import { convertPrice } from '@/lib/units/units';
 import type { Drawing } from '@/types/drawing.types';
 import type { DeviceLocale } from '@/types/locale.types';
 import type { Project } from '@/types/project.types';
-import type { Room, RoomShape, WallSide } from '@/types/room.types';
+import type { Room, RoomShape } from '@/types/room.types';
 import type { RoomDraft } from '@/types/roomDraft.types';
 import type { SpaceType } from '@/types/spaceType.types';
 
+import { getDraftWalls } from './draftWalls';
 import { parseRectangleInput } from './rectangle';
 import { createNumberedRoomLabel, createUniqueRoomLabel } from './roomLabel';
 
@@ -52,19 +53,6 @@ export function parseDraftShape(draft: RoomDraft, locale: DeviceLocale): RoomSha
   if (draft.shapeKind === 'rect') return parseRectangleInput(draft, locale);
   if (!draft.polygon) return null;
   return { shapeKind: 'polygon', lengthMm: null, widthMm: null, vertices: draft.polygon.vertices };
-}
-
-export function getDraftWalls({ shapeKind, polygon, rectangleWalls }: RoomDraft): WallSide[] {
-  return shapeKind === 'polygon' && polygon ? polygon.walls : rectangleWalls;
-}
-
-export function setDraftWalls(
-  { shapeKind, polygon }: RoomDraft,
-  walls: WallSide[],
-): Partial<RoomDraft> {
-  return shapeKind === 'polygon' && polygon
-    ? { polygon: { ...polygon, walls } }
-    : { rectangleWalls: walls };
 }
 
 /** Returns null while the price or the buffer is invalid. */

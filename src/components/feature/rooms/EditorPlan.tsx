@@ -4,7 +4,7 @@ import { RoomVisualizer } from '@/components/shared/plan/RoomVisualizer';
 import { useFormatter } from '@/hooks/app/useAppContext';
 import { useIsKeyboardVisible, useIsShortScreen } from '@/hooks/app/useDevice';
 import type { RoomEditor } from '@/hooks/rooms/useRoomDraft';
-import { getDraftWalls } from '@/lib/rooms/roomDraft';
+import { getDraftWalls } from '@/lib/rooms/draftWalls';
 
 const HEIGHT_PX = 208;
 const SHORT_SCREEN_HEIGHT_PX = 160;

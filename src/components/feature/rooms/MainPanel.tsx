@@ -25,9 +25,11 @@ import type { EditorCommands } from '@/hooks/rooms/useEditorCommands';
 import type { EditorNavigation } from '@/hooks/rooms/useEditorNavigation';
 import type { RoomEditor } from '@/hooks/rooms/useRoomDraft';
 import { useSpaceTypes } from '@/hooks/space-types/useSpaceTypes';
+import { applyThicknessEntry, getDraftWalls } from '@/lib/rooms/draftWalls';
 import { convertRectangleInput } from '@/lib/rooms/rectangle';
-import { getDraftWalls, parseDraftOverrides } from '@/lib/rooms/roomDraft';
+import { parseDraftOverrides } from '@/lib/rooms/roomDraft';
 import { roomLabelSchema, type ShapeKind } from '@/types/room.types';
+import type { Unit } from '@/types/value.types';
 
 interface MainPanelProps {
   editor: RoomEditor;
@@ -60,7 +62,16 @@ export function MainPanel({
   });
   useEffect(() => focusBlankRoom(), [draft.id]);
 
+  function changeInputUnit(inputUnit: Unit) {
+    updateDraft({
+      ...convertRectangleInput(draft, inputUnit, locale),
+      // A thickness that was refused in inches can be valid in millimetres.
+      ...applyThicknessEntry({ ...draft, inputUnit }, draft.invalidThickness, locale),
+    });
+  }
+
   function changeShapeKind(shapeKind: ShapeKind) {
+    if (shapeKind === draft.shapeKind) return;
     if (shapeKind === 'polygon' && !draft.polygon) navigation.openDrawing();
     else updateDraft({ shapeKind, invalidThickness: null });
   }
@@ -96,7 +107,7 @@ export function MainPanel({
         label={t('common:units.inputLabel')}
         kind="input"
         unit={draft.inputUnit}
-        onChange={(unit) => updateDraft(convertRectangleInput(draft, unit, locale))}
+        onChange={changeInputUnit}
       />
       <FieldRow>
         <NameField

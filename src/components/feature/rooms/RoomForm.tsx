@@ -19,7 +19,8 @@ import { EditorPlan } from './EditorPlan';
 import { MainPanel } from './MainPanel';
 import { PricingPanel } from './PricingPanel';
 import { RoomPriceReview } from './RoomPriceReview';
-import { RoomKeyboardToolbar, RoomSummary } from './RoomSummary';
+import { RoomKeyboardToolbar } from './RoomKeyboardToolbar';
+import { RoomSummary } from './RoomSummary';
 import { SpaceTypePicker } from './SpaceTypePicker';
 import { WallsPanel } from './WallsPanel';
 

@@ -15,29 +15,29 @@ import {
   getThicknessUnit,
   parseThicknessText,
 } from '@/lib/input/thicknessInput';
-import { getDraftWalls, setDraftWalls } from '@/lib/rooms/roomDraft';
-import { findCommonWall, setWallThickness, setWallType } from '@/lib/rooms/wallEdits';
+import {
+  applyThicknessEntry,
+  getDraftWalls,
+  listSelectedSides,
+  setDraftWalls,
+} from '@/lib/rooms/draftWalls';
+import { findCommonWall, setWallType } from '@/lib/rooms/wallEdits';
 import { MAX_WALL_THICKNESS_MM, WALL_TYPES, type WallType } from '@/types/room.types';
 
 interface WallEditorProps {
   editor: RoomEditor;
   /** Null edits all sides. */
   sideIndex: number | null;
-  sideCount: number;
 }
 
-export function WallEditor({
-  editor: { draft, updateDraft },
-  sideIndex,
-  sideCount,
-}: WallEditorProps) {
+export function WallEditor({ editor: { draft, updateDraft }, sideIndex }: WallEditorProps) {
   const { t } = useTranslation(['rooms', 'common']);
   const { locale, formatThickness } = useFormatter();
   const { inputUnit } = draft;
-  const sideIndexes =
-    sideIndex === null ? Array.from({ length: sideCount }, (_, index) => index) : [sideIndex];
+  const sideIndexes = listSelectedSides(draft, sideIndex);
   const walls = getDraftWalls(draft);
   const { type, thicknessMm } = findCommonWall(walls, sideIndexes);
+  const [wallsBeforeTyping, setWallsBeforeTyping] = useState(walls);
   const [typedText, setTypedText] = useState(draft.invalidThickness?.text);
   const text =
     typedText ?? (thicknessMm ? formatThicknessText(thicknessMm, inputUnit, locale) : '');
@@ -51,18 +51,17 @@ export function WallEditor({
 
   function changeThickness(nextText: string) {
     setTypedText(nextText);
-    const { value } = parseThicknessText(nextText, inputUnit, locale);
-    if (value === undefined) updateDraft({ invalidThickness: { sideIndex, text: nextText } });
-    else
-      updateDraft({
-        ...setDraftWalls(draft, setWallThickness(walls, sideIndexes, value)),
-        invalidThickness: null,
-      });
+    // Each keystroke starts from the earlier walls, so refusing "2400" does not leave 240 behind.
+    const restoredWalls = setDraftWalls(draft, wallsBeforeTyping);
+    const entry = { sideIndex, text: nextText };
+    updateDraft({ ...restoredWalls, ...applyThicknessEntry(draft, entry, locale) });
   }
 
   function changeType(nextType: WallType) {
+    const nextWalls = setWallType(walls, sideIndexes, nextType, inputUnit);
     if (!problem) setTypedText(undefined);
-    updateDraft(setDraftWalls(draft, setWallType(walls, sideIndexes, nextType, inputUnit)));
+    setWallsBeforeTyping(nextWalls);
+    updateDraft(setDraftWalls(draft, nextWalls));
   }
 
   return (

@@ -42,6 +42,27 @@ test('a wall that is too thick states the limit and shows no area', async () => 
   expect(getGrossArea()).toHaveTextContent('–');
 });
 
+describe('after 200 is typed, digit by digit, and refused as inches', () => {
+  beforeEach(async () => {
+    await openWalls(
+      buildRectangleRoom(4000, 4000, { inputUnit: 'ftin', walls: buildWalls(4, 100) }),
+    );
+    for (const text of ['2', '20', '200']) await fillFields({ Thickness: text });
+    await pressButton('Back');
+  });
+
+  test('dropping the entry leaves the earlier thickness', async () => {
+    await selectOption('Drawn');
+    await pressButton('Done');
+    expect(getGrossArea()).toHaveTextContent('17.64 sq m');
+  });
+
+  test('switching to metres reads it as millimetres', async () => {
+    await selectOption('m');
+    expect(getGrossArea()).toHaveTextContent('19.36 sq m');
+  });
+});
+
 test('the back button returns to the room form', async () => {
   await pressBackButton(await openWalls());
   expect(screen.getByLabelText('Room name')).toBeOnTheScreen();

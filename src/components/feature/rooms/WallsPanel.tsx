@@ -9,7 +9,7 @@ import { Panel } from '@/components/ui/Panel';
 import type { RoomEditor } from '@/hooks/rooms/useRoomDraft';
 import { calculateEdgeLength, getEdges, getOutline } from '@/lib/geometry/outline';
 import { getWall } from '@/lib/geometry/walls';
-import { getDraftWalls } from '@/lib/rooms/roomDraft';
+import { getDraftWalls } from '@/lib/rooms/draftWalls';
 
 import { WallEditor } from './WallEditor';
 import { WallRow } from './WallRow';
@@ -55,7 +55,7 @@ export function WallsPanel({ editor, selectedSideIndex, onSelect }: WallsPanelPr
           <AppText variant="strong" className="px-3.5 py-3">
             {t('walls.setAll')}
           </AppText>
-          <WallEditor editor={editor} sideIndex={null} sideCount={sideLengthsMm.length} />
+          <WallEditor editor={editor} sideIndex={null} />
         </Panel>
       )}
       <PagedItems items={sideLengthsMm} minVisibleCount={(selectedSideIndex ?? 0) + 1}>
@@ -73,13 +73,7 @@ export function WallsPanel({ editor, selectedSideIndex, onSelect }: WallsPanelPr
                     isDisabled={isSelectionLocked && !isSelected}
                     onSelect={onSelect}
                   />
-                  {isSelected && (
-                    <WallEditor
-                      editor={editor}
-                      sideIndex={sideIndex}
-                      sideCount={sideLengthsMm.length}
-                    />
-                  )}
+                  {isSelected && <WallEditor editor={editor} sideIndex={sideIndex} />}
                 </View>
               );
             })}

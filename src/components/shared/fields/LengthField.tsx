@@ -37,7 +37,6 @@ interface LengthFieldProps {
   placeholder?: LengthInput;
   /** Shown beside the inputs. */
   trailing?: ReactNode;
-  className?: string;
 }
 
 export function LengthField({
@@ -52,7 +51,6 @@ export function LengthField({
   autoFocus,
   placeholder,
   trailing,
-  className,
 }: LengthFieldProps) {
   const { t } = useTranslation();
   const { locale, formatLength } = useFormatter();
@@ -96,6 +94,8 @@ export function LengthField({
   function changeText(part: LengthPart, text: string) {
     const pastedParts = hasInches && part === 'text' ? splitFeetAndInchesText(text) : null;
     onChange({ ...value, ...(pastedParts ?? { [part]: text }), exactMm: null });
+    // A typed feet mark ends the feet, so the digits after it are inches.
+    if (pastedParts?.inchesText === '') inchesRef.current?.focus();
   }
 
   function handleBlur(part: LengthPart) {
@@ -126,7 +126,6 @@ export function LengthField({
       label={label}
       error={error}
       hint={carryNotice}
-      className={className}
       footer={
         problem && (
           <ReadingButtons problem={problem} onSelect={(text) => changeText(problem.part, text)} />
