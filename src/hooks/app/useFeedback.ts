@@ -30,21 +30,29 @@ export function useFeedback() {
       });
     }
 
+    async function confirmRetry(title: string, message: string) {
+      const choices = [{ value: 'retry', label: t('actions.tryAgain') }] as const;
+      return (await requestChoice({ title, message, choices })) === 'retry';
+    }
+
     /** Offers "Try again" until `write` succeeds. Resolves to false when the user cancels. */
     async function runWrite(write: () => Promise<unknown>): Promise<boolean> {
       try {
         await write();
         return true;
       } catch {
-        const choice = await requestChoice({
-          title: t('writeFailure.title'),
-          message: t('writeFailure.message'),
-          choices: [{ value: 'retry', label: t('actions.tryAgain') }],
-        });
-        return choice === 'retry' && runWrite(write);
+        const shouldRetry = await confirmRetry(t('writeFailure.title'), t('writeFailure.message'));
+        return shouldRetry && runWrite(write);
       }
     }
 
-    return { postToast, requestChoice, confirmDestructiveAction, confirmDiscard, runWrite };
+    return {
+      postToast,
+      requestChoice,
+      confirmDestructiveAction,
+      confirmDiscard,
+      confirmRetry,
+      runWrite,
+    };
   }, [postToast, requestChoice, t]);
 }

@@ -16,7 +16,7 @@ export function useCsvExport() {
   const { t } = useTranslation(['csv', 'common']);
   const { files } = useServices().adapters;
   const stores = useStores();
-  const { postToast, requestChoice } = useFeedback();
+  const { confirmRetry, postToast, requestChoice } = useFeedback();
   const { loadReviewedProject } = useProjectChecks();
 
   async function shareProjects(projectIds: readonly string[], fileTitle?: string) {
@@ -70,12 +70,9 @@ export function useCsvExport() {
     try {
       await share();
     } catch {
-      const choice = await requestChoice({
-        title: t('export.failure.title'),
-        message: t('export.failure.message'),
-        choices: [{ value: 'retry', label: t('common:actions.tryAgain') }],
-      });
-      if (choice === 'retry') await runExport(share);
+      if (await confirmRetry(t('export.failure.title'), t('export.failure.message'))) {
+        await runExport(share);
+      }
     }
   }
 

@@ -12,11 +12,11 @@ import type { ImportPreview } from '@/lib/csv/csvImport.types';
  * continues if the user leaves the screen, and then reports its outcome in an overlay.
  */
 export function useImportSave({ projects, newSpaceTypes }: ImportPreview) {
-  const { t } = useTranslation(['csv', 'common']);
+  const { t } = useTranslation('csv');
   const navigation = useNavigation();
   const stores = useStores();
   const playHaptic = useHaptics();
-  const { postToast, requestChoice } = useFeedback();
+  const { confirmRetry, postToast } = useFeedback();
   const [status, setStatus] = useState<'unsaved' | 'saving' | 'failed' | 'saved'>('unsaved');
   const [savedCount, setSavedCount] = useState(0);
   const [progressPct, setProgressPct] = useState(0);
@@ -26,12 +26,9 @@ export function useImportSave({ projects, newSpaceTypes }: ImportPreview) {
   }
 
   async function offerRetry(startIndex: number) {
-    const choice = await requestChoice({
-      title: t('saveFailure.title'),
-      message: describeFailure(startIndex),
-      choices: [{ value: 'retry', label: t('common:actions.tryAgain') }],
-    });
-    if (choice === 'retry') await saveProjects(startIndex);
+    if (await confirmRetry(t('saveFailure.title'), describeFailure(startIndex))) {
+      await saveProjects(startIndex);
+    }
   }
 
   async function saveProjects(startIndex: number) {

@@ -5,6 +5,7 @@ import { roundToStoredMm } from '@/lib/units/units';
 import type { Currency } from '@/types/currency.types';
 import {
   bufferPctSchema,
+  decimalStringSchema,
   lengthMmSchema,
   loadFactorPctSchema,
   MAX_BUFFER_PCT,
@@ -116,5 +117,10 @@ export function readPrice(
   format: NumberFormat,
 ): PriceCell | undefined {
   const number = readNumber(cells, column, format, (affix) => findCurrencies(affix).length > 0);
-  return number && { column, amount: number.amount, symbol: number.affix };
+  if (!number) return undefined;
+  // The editor's maximum does not apply: converting a price to a larger unit can exceed it.
+  if (!decimalStringSchema.safeParse(number.amount).success) {
+    throw new RowError('notANumber', column, { value: cells[column] });
+  }
+  return { column, amount: number.amount, symbol: number.affix };
 }

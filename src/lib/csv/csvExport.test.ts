@@ -55,6 +55,7 @@ test.each([
 test.each([
   ['Wohnung Süd 🏠', 'Wohnung Süd 🏠.csv'],
   ['../Unit #4: A/B?', 'Unit 4 A B.csv'],
+  ['Flat [A]', 'Flat A.csv'],
   ['Aux', 'Aux_.csv'],
   ['???', 'Project.csv'],
 ])('names the file of %s %s', (name, expected) => {

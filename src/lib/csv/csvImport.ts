@@ -1,3 +1,4 @@
+import { createSpaceTypeResolver } from '@/lib/settings/spaceTypeResolver';
 import { runInSlices, scaleProgress, type SlicedTask, type SliceOptions } from '@/lib/slicedTask';
 import type { ParseResult } from '@/types/input.types';
 
@@ -6,7 +7,6 @@ import { detectNumberFormat, findNumberAssumptions } from './numberFormat';
 import { createNameAllocator } from './projectNames';
 import { buildProjectPreview } from './projectPreview';
 import { groupRows, type RowGroup } from './rowGroups';
-import { createSpaceTypeResolver } from './spaceTypeResolver';
 import { readTable } from './table';
 
 export const MAX_FILE_SIZE_MB = 20;

@@ -1,5 +1,5 @@
 /** Characters that a file system forbids, or that change the meaning of a file URI. */
-const UNSAFE_CHARACTERS = /[\u0000-\u001f\u007f<>:"/\\|?*%#]/g;
+const UNSAFE_CHARACTERS = /[\u0000-\u001f\u007f<>:"/\\|?*%#[\]]/g;
 const WINDOWS_DEVICE_NAME = /^(con|prn|aux|nul|com\d|lpt\d)(?=\.|$)/i;
 
 /** Returns a file name that phones and Windows accept. `fallbackName` replaces an empty result. */

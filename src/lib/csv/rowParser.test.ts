@@ -45,6 +45,7 @@ describe('rejected cells', () => {
     ['room: Room is longer than 40 characters.', { room: 'x'.repeat(41) }],
     ["unit: Unit “inches” isn't one of: ftin, yd, m, cm, mm.", { unit: 'inches' }],
     ["shape: Shape “circle” isn't one of: rect, polygon.", { shape: 'circle' }],
+    ["price: Price “1E+70” isn't a plain number.", { price: '1E+70' }],
     ['width_mm: Width is empty.', { width_mm: '' }],
     ["length_mm: Length “3 m” isn't a plain number.", { length_mm: '3 m' }],
     ['length_mm: Length is 0, but must be more than 0', { length_mm: '0' }],

@@ -11,12 +11,14 @@ export function groupSpaceTypes(spaceTypes: Iterable<SpaceType>) {
   };
 }
 
-/** Ignores case and surrounding spaces. */
+/** Equal for names that differ only in case, Unicode form or surrounding spaces. */
+export function getNameKey(name: string): string {
+  return name.trim().normalize().toLowerCase();
+}
+
 export function findSpaceTypeByName(
   spaceTypes: Iterable<SpaceType>,
   name: string,
 ): SpaceType | undefined {
-  return [...spaceTypes].find(
-    (spaceType) => spaceType.name.toLowerCase() === name.trim().toLowerCase(),
-  );
+  return [...spaceTypes].find((spaceType) => getNameKey(spaceType.name) === getNameKey(name));
 }

@@ -1,4 +1,4 @@
-import { createSpaceTypeResolver } from '@/lib/csv/spaceTypeResolver';
+import { createSpaceTypeResolver } from '@/lib/settings/spaceTypeResolver';
 import type { SharedEstimate } from '@/types/share.types';
 import type { SpaceType } from '@/types/spaceType.types';
 

@@ -1,16 +1,14 @@
 import type { SpaceType } from '@/types/spaceType.types';
 
-import type { ImportContext } from './csvImport.types';
+import { getNameKey } from './spaceTypes';
 
-function getNameKey(name: string): string {
-  return name.normalize().toLowerCase();
+interface ResolverContext {
+  spaceTypes: readonly SpaceType[];
+  createUuid: () => string;
 }
 
 /** Matches space type names without regard to case, and collects a record for each new name. */
-export function createSpaceTypeResolver({
-  spaceTypes,
-  createUuid,
-}: Pick<ImportContext, 'spaceTypes' | 'createUuid'>) {
+export function createSpaceTypeResolver({ spaceTypes, createUuid }: ResolverContext) {
   const idsByNameKey = new Map(spaceTypes.map(({ id, name }) => [getNameKey(name), id]));
   const newSpaceTypes: SpaceType[] = [];
 
