@@ -1,6 +1,6 @@
 import type { KeyValueStorage } from '@/adapters/adapter.types';
 
-export interface MemoryStorage extends KeyValueStorage {
+interface MemoryStorage extends KeyValueStorage {
   values: Map<string, string>;
   /** Every key that was set or removed, in order. */
   writtenKeys: string[];

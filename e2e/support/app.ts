@@ -7,7 +7,7 @@ import { buildStoredEntries } from '@dev/testing/storedEntries';
 
 const SETTLE_FRAME_COUNT = 5;
 
-export interface AppSetup {
+interface AppSetup {
   path?: string;
   projects?: readonly ProjectContents[];
   /** Stored after `projects`, so an entry can replace one of their records. */

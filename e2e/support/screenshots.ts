@@ -15,7 +15,7 @@ const DEVICES = {
 };
 
 /** Saves the current screen as `screenshots/<device>-<scheme>/<name>.png`, light and dark. */
-export type CaptureScreen = (page: Page, name: string) => Promise<void>;
+type CaptureScreen = (page: Page, name: string) => Promise<void>;
 
 async function findSeriousViolations(page: Page): Promise<string[]> {
   const { violations } = await new AxeBuilder({ page })

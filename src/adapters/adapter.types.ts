@@ -32,7 +32,7 @@ export interface FileAccess {
   shareCsvFile: (fileName: string, text: string) => Promise<void>;
 }
 
-export interface TextSharing {
+interface TextSharing {
   copyText: (text: string) => Promise<void>;
   /** Opens the system share sheet for `text`. */
   sendText: (text: string) => Promise<void>;

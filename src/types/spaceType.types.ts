@@ -2,7 +2,7 @@ import * as z from 'zod';
 
 import { bufferPctSchema, decimalStringSchema, unitSchema } from './value.types';
 
-export const MAX_SPACE_TYPE_NAME_LENGTH = 40;
+const MAX_SPACE_TYPE_NAME_LENGTH = 40;
 
 export const spaceTypeNameSchema = z.string().trim().min(1).max(MAX_SPACE_TYPE_NAME_LENGTH);
 

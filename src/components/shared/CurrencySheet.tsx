@@ -6,7 +6,7 @@ import { ListGroup } from '@/components/ui/ListGroup';
 import { ListRow } from '@/components/ui/ListRow';
 import { SearchField } from '@/components/ui/SearchField';
 import { Sheet } from '@/components/ui/Sheet';
-import { normalizeSearchText } from '@/lib/projects/names';
+import { normalizeSearchText } from '@/lib/searchText';
 import { CURRENCIES, type Currency } from '@/types/currency.types';
 
 interface CurrencySheetProps {

@@ -9,7 +9,8 @@ interface PriceReviewBannerProps {
   /** The unit that a price was entered for. Null when no price needs review. */
   priceUnit: Unit | null;
   displayUnit: Unit;
-  onResolve: (resolution: PriceResolution) => unknown;
+  /** Without it, the banner says that the choice comes after saving. */
+  onResolve?: (resolution: PriceResolution) => unknown;
 }
 
 export function PriceReviewBanner({ priceUnit, displayUnit, onResolve }: PriceReviewBannerProps) {
@@ -20,11 +21,15 @@ export function PriceReviewBanner({ priceUnit, displayUnit, onResolve }: PriceRe
       tint="waste"
       icon={TriangleAlert}
       title={t('priceReview.title', { unit: t(`units.area.${displayUnit}`) })}
-      message={t('priceReview.message', { unit: t(`units.area.${priceUnit}`) })}
-      actions={[
-        { label: t('priceReview.convert'), onPress: () => onResolve('convert') },
-        { label: t('priceReview.keep'), onPress: () => onResolve('keep') },
-      ]}
+      message={t(onResolve ? 'priceReview.message' : 'priceReview.deferredMessage', {
+        unit: t(`units.area.${priceUnit}`),
+      })}
+      actions={
+        onResolve && [
+          { label: t('priceReview.convert'), onPress: () => onResolve('convert') },
+          { label: t('priceReview.keep'), onPress: () => onResolve('keep') },
+        ]
+      }
     />
   );
 }

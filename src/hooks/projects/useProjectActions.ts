@@ -50,8 +50,8 @@ export function useProjectActions() {
     if (!isConfirmed || !(await stopSharingBeforeDeletion(id))) return false;
 
     // Read after sharing has stopped, so that undo does not restore a revoked link.
-    const { project } = await store.loadProject(id);
-    if (!(await runWrite(() => store.deleteProject(id)))) return false;
+    const project = store.state.getState().projects.get(id);
+    if (!project || !(await runWrite(() => store.deleteProject(id)))) return false;
     postToast({
       message: t('deleted', { name }),
       action: {

@@ -45,9 +45,7 @@ export function useEditorCommands(
 
     deleteAndClose: async () => {
       const room = contents.rooms.find(({ id }) => id === editor.draft.id);
-      if (!room || !(await deleteRoom(room))) return;
-      await editor.discardDraft();
-      navigation.closeEditor();
+      if (room && (await deleteRoom(room))) navigation.closeEditor();
     },
 
     selectSpaceType: (spaceType: SpaceType | null) =>

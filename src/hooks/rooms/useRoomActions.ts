@@ -10,12 +10,16 @@ import type { Room } from '@/types/room.types';
 export function useRoomActions({ project, rooms }: ProjectContents) {
   const { t } = useTranslation(['projects', 'common']);
   const { createUuid } = useServices().adapters;
-  const { projects: store } = useStores();
+  const { projects: store, drafts } = useStores();
   const { runWrite, postToast } = useFeedback();
 
   const saveRoom = (room: Room, newIndex?: number) =>
     runWrite(() => store.saveRoom(room, newIndex));
-  const removeRoom = (roomId: string) => runWrite(() => store.deleteRoom(project.id, roomId));
+  const removeRoom = (roomId: string) =>
+    runWrite(async () => {
+      await store.deleteRoom(project.id, roomId);
+      await drafts.deleteDraft({ projectId: project.id, id: roomId });
+    });
 
   async function duplicateRoom(room: Room) {
     const copy = { ...room, id: createUuid(), label: createUniqueRoomLabel(room.label, rooms) };

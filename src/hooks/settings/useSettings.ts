@@ -9,6 +9,7 @@ export function useSettings() {
   const { runWrite } = useFeedback();
   return {
     ...useStore(store.state),
+    reloadSettings: store.loadSettings,
     updateSettings: (changes: Partial<Settings>) => runWrite(() => store.updateSettings(changes)),
   };
 }

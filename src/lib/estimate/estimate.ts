@@ -8,7 +8,7 @@ import type { AreaBasis, DecimalString } from '@/types/value.types';
 import { divideBySquareUnit } from './rounding';
 
 /** The room fields that an estimate depends on. */
-export type MeasuredRoom = RoomShape & Pick<Room, 'walls' | 'priceOverride' | 'bufferOverride'>;
+type MeasuredRoom = RoomShape & Pick<Room, 'walls' | 'priceOverride' | 'bufferOverride'>;
 
 /** Areas are unrounded. Costs are rounded per room to the currency's minor units. */
 export interface Estimate extends RoomAreas {

@@ -1,4 +1,4 @@
-import { createUniqueName, normalizeSearchText } from './names';
+import { createUniqueName } from './names';
 
 test('keeps a name that is free', () => {
   expect(createUniqueName('Loft', new Set(['Attic']), 60)).toBe('Loft');
@@ -10,8 +10,4 @@ test('appends the first free number', () => {
 
 test('shortens the name for its suffix without splitting an emoji', () => {
   expect(createUniqueName('Lofts🏠🏠', new Set(['Lofts🏠🏠']), 10)).toBe('Lofts (2)');
-});
-
-test('removes case and accents for search', () => {
-  expect(normalizeSearchText(' Łazienka  CAFÉ ')).toBe('lazienka cafe');
 });

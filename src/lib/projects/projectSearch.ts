@@ -1,7 +1,6 @@
+import { normalizeSearchText } from '@/lib/searchText';
 import type { Project } from '@/types/project.types';
 import type { Room } from '@/types/room.types';
-
-import { normalizeSearchText } from './names';
 
 export interface ProjectMatch {
   project: Project;

@@ -1,6 +1,6 @@
 import type { Project } from '@/types/project.types';
 
-export type ShareStatus = 'notShared' | 'shared' | 'changed';
+type ShareStatus = 'notShared' | 'shared' | 'changed';
 
 export function getShareStatus({ sharedAt, updatedAt }: Project): ShareStatus {
   if (sharedAt === null) return 'notShared';

@@ -18,6 +18,7 @@ import { useFormatter } from '@/hooks/app/useAppContext';
 import { useProjectForm, type ProjectForm } from '@/hooks/projects/useProjectForm';
 import { parseNumberInput } from '@/lib/input/numberInput';
 import { findUnreviewedEntryUnit, resolvePriceEntry } from '@/lib/input/priceInput';
+import type { PriceResolution } from '@/lib/projects/priceReview';
 import { projectNameSchema, type ProjectFields } from '@/types/project.types';
 import { AREA_BASES } from '@/types/value.types';
 
@@ -71,6 +72,8 @@ export function ProjectFormSheet({ mode, fields, onSave, onClose }: ProjectFormS
   const { values, updateValues } = form;
   const { displayUnit, currency } = values;
   const hasEveryField = mode === 'create' || mode === 'edit';
+  const resolvePrice = (resolution: PriceResolution) =>
+    updateValues(resolvePriceEntry(values, resolution, values, locale));
 
   return (
     <>
@@ -131,9 +134,8 @@ export function ProjectFormSheet({ mode, fields, onSave, onClose }: ProjectFormS
             <PriceReviewBanner
               priceUnit={findUnreviewedEntryUnit(values, displayUnit, locale)}
               displayUnit={displayUnit}
-              onResolve={(resolution) =>
-                updateValues(resolvePriceEntry(values, resolution, values, locale))
-              }
+              // Rooms can have their own prices, which the project screen converts along with this one.
+              onResolve={mode === 'create' ? resolvePrice : undefined}
             />
           </>
         )}

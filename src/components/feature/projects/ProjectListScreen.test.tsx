@@ -80,6 +80,14 @@ test('search finds a room label, ignoring case and accents', async () => {
   expect(getTexts('project-name')).toEqual(['Harbor office']);
 });
 
+test('search finds the rooms of a project that undo restored', async () => {
+  await renderApp({ projects: SAMPLE_PROJECTS });
+  await fillFields({ 'Search projects and rooms': 'kitchen' });
+  await deleteHouse();
+  await pressButton('Undo');
+  expect(await screen.findByText('Maple Street')).toBeOnTheScreen();
+});
+
 test('search says when nothing matches', async () => {
   await renderApp({ projects: SAMPLE_PROJECTS });
   await fillFields({ 'Search projects and rooms': 'attic' });

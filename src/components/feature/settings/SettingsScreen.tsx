@@ -38,7 +38,7 @@ const APPEARANCE_ICONS = { system: Smartphone, light: Sun, dark: Moon };
 export function SettingsScreen() {
   const { t } = useTranslation(['settings', 'common', 'spaceTypes']);
   const { formatPercent } = useFormatter();
-  const { settings, isUnreadable, updateSettings } = useSettings();
+  const { settings, isUnreadable, reloadSettings, updateSettings } = useSettings();
   const { customTypes } = groupSpaceTypes(useSpaceTypes().spaceTypes.values());
   const { exportAllProjects } = useCsvExport();
   const [sheet, setSheet] = useState<DefaultKind | null>(null);
@@ -81,7 +81,12 @@ export function SettingsScreen() {
       <Screen header={<ScreenHeader title={t('title')} />}>
         <ScreenScroll className="gap-5">
           {isUnreadable && (
-            <Banner tint="danger" title={t('unreadableTitle')} message={t('unreadableMessage')} />
+            <Banner
+              tint="danger"
+              title={t('unreadableTitle')}
+              message={t('unreadableMessage')}
+              actions={[{ label: t('common:actions.tryAgain'), onPress: reloadSettings }]}
+            />
           )}
           <ListGroup title={t('defaults')} note={t('defaultsNote')}>
             {defaultRows.map(({ kind, ...row }) => (

@@ -116,10 +116,15 @@ test('copying an outdated link says that it is outdated', async () => {
   expect(screen.getByText('Link copied. It still shows the earlier version.')).toBeOnTheScreen();
 });
 
-test('"Stop sharing" asks, then revokes the link and clears the share state', async () => {
-  const { device, shareId } = await renderSharedProject();
+test('"Stop sharing" sends nothing before it is confirmed', async () => {
+  const { device } = await renderSharedProject();
   await pressButton('Stop sharing');
   expect(device.api.requestLines).toEqual([]);
+});
+
+test('"Stop sharing" ends the link on the server and on the phone', async () => {
+  const { device, shareId } = await renderSharedProject();
+  await pressButton('Stop sharing');
   await pressButton('Stop sharing');
   expect(device.api.sharesById.get(shareId).payload).toBeNull();
   expect(readStoredProject(device, PROJECT_ID)).toEqual(HOUSE.project);

@@ -7,7 +7,7 @@ import { PlanSurface } from './PlanSurface';
 
 const MARGIN_FRACTION = 0.15;
 
-export function RoomThumbnail({ shape, sizePx = 76 }: { shape: RoomShape; sizePx?: number }) {
+export function RoomThumbnail({ shape, sizePx }: { shape: RoomShape; sizePx: number }) {
   const vertices = getOutline(shape);
   const marginPx = sizePx * MARGIN_FRACTION;
   const insets = { top: marginPx, right: marginPx, bottom: marginPx, left: marginPx };
