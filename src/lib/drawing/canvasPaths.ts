@@ -1,5 +1,6 @@
 import { getEdge } from '@/lib/geometry/outline';
 import type { Drawing } from '@/types/drawing.types';
+import type { Vertex } from '@/types/room.types';
 
 import { getSideLength } from './edits';
 import {
@@ -41,6 +42,12 @@ export function createGridPath(
   ].join('');
 }
 
+/** Returns SVG path data for the closed outline through `vertices`. */
+export function createOutlinePath(vertices: readonly Vertex[], viewport: Viewport): string {
+  const points = vertices.map((vertex) => formatPoint(toScreenPoint(viewport, vertex)));
+  return points.length === 0 ? '' : `M${points.join('L')}Z`;
+}
+
 export function createSidesPath(
   { vertices }: Drawing,
   sideIndexes: readonly number[],
@@ -54,7 +61,7 @@ export function createSidesPath(
     .join('');
 }
 
-/** Lines across the canvas, where the vertex is level or plumb with a neighbour. */
+/** Guide lines across the canvas, where the vertex shares an x or y coordinate with a neighbour. */
 export function createGuidesPath(
   { vertices }: Drawing,
   vertexIndex: number,

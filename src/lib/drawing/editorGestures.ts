@@ -85,7 +85,7 @@ export function updateDrag(
   if (gesture?.kind !== 'drag') return panView(state, change);
   const { vertexIndex } = gesture;
 
-  // The vertex keeps its offset from the finger, so that it does not jump when it is grabbed.
+  // The vertex keeps its offset from the finger, so that it does not jump when the drag starts.
   const start = toScreenPoint(state.viewport, getCyclicItem(history.present.vertices, vertexIndex));
   const target = {
     xPx: start.xPx + point.xPx - gesture.touchStart.xPx,

@@ -25,7 +25,7 @@ export interface EditorState {
   /** Null until the canvas is measured. */
   canvasSize: Size | null;
   viewport: Viewport;
-  /** What the viewport follows when the canvas or the drawing changes. Null holds it still. */
+  /** What the viewport follows when the canvas or the drawing changes. Null keeps it fixed. */
   viewTarget: 'outline' | 'editedSide' | null;
   isSnapEnabled: boolean;
   selectedVertexIndex: number | null;

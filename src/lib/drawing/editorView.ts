@@ -25,7 +25,7 @@ function getInsets(state: EditorState): Insets {
   return state.lengthEntry ? LENGTH_ENTRY_INSETS : CANVAS_INSETS;
 }
 
-/** An open outline gets at least the space of a template, so that there is room to continue it. */
+/** The bounds of an open outline are at least a template's, so that further vertices fit in view. */
 function calculateViewBounds({ history: { present }, unit }: EditorState): Bounds {
   const bounds = calculateBounds(present.vertices);
   if (present.isClosed) return bounds;

@@ -6,7 +6,7 @@ import { MAX_COORDINATE_MM, MIN_VERTEX_COUNT, type Vertex } from '@/types/room.t
 
 const STORED_UNITS_PER_MM = 10_000;
 /** Larger than the error that rounding both of a side's vertices can cause. */
-export const LENGTH_TOLERANCE_MM = 0.0005;
+export const ROUNDING_TOLERANCE_MM = 0.0005;
 
 export const EMPTY_DRAWING: Drawing = {
   vertices: [],
@@ -39,9 +39,13 @@ export function getSideLength({ vertices }: Pick<Drawing, 'vertices'>, sideIndex
   return calculateEdgeLength(getEdge(vertices, sideIndex));
 }
 
+export function isSideTyped({ typedSideIndexes }: Drawing, sideIndex: number): boolean {
+  return typedSideIndexes.includes(sideIndex);
+}
+
 export function isSideResized(drawing: Drawing, vertices: Vertex[], sideIndex: number): boolean {
   const differenceMm = getSideLength(drawing, sideIndex) - getSideLength({ vertices }, sideIndex);
-  return Math.abs(differenceMm) > LENGTH_TOLERANCE_MM;
+  return Math.abs(differenceMm) > ROUNDING_TOLERANCE_MM;
 }
 
 /** A side whose length changes is no longer a typed side. */
@@ -109,7 +113,7 @@ export function copyUniformWalls(source: Drawing, target: Drawing): Drawing {
   return { ...target, walls };
 }
 
-/** Turns the outline 90° clockwise. Its top left bound stays in place, and so on the grid. */
+/** Rotates the outline 90° clockwise. Its top left bound is unchanged, so it stays on the grid. */
 export function rotateDrawing(drawing: Drawing): Drawing {
   const { minXMm, minYMm, heightMm } = calculateBounds(drawing.vertices);
   const vertices = drawing.vertices.map(({ xMm, yMm }) =>

@@ -7,11 +7,10 @@ import {
 } from '@/lib/geometry/outline';
 import type { Drawing } from '@/types/drawing.types';
 
-import { toPlanPoint, type ScreenPoint, type Size, type Viewport } from './viewport';
+import { toPlanPoint, type Box, type ScreenPoint, type Viewport } from './viewport';
 
-export interface LabelBox extends Size {
+export interface LabelBox extends Box {
   sideIndex: number;
-  center: ScreenPoint;
 }
 
 export type TouchTarget =
@@ -22,7 +21,7 @@ const SIDE_RADIUS_PX = 22;
 /** Narrower, because a tap near a side of an open outline usually places the next vertex. */
 const OPEN_SIDE_RADIUS_PX = 12;
 const BESIDE_SIDE_RADIUS_PX = 40;
-const LABEL_MARGIN_PX = 10;
+const LABEL_HIT_SLOP_PX = 10;
 
 function findMinimum(distances: readonly number[]) {
   const distance = Math.min(...distances);
@@ -59,7 +58,7 @@ function findSideTarget(
   const { vertices, isClosed } = drawing;
   const label =
     labels.find((candidate) => isInsideLabel(candidate, point, 0)) ??
-    labels.find((candidate) => isClosed && isInsideLabel(candidate, point, LABEL_MARGIN_PX));
+    labels.find((candidate) => isClosed && isInsideLabel(candidate, point, LABEL_HIT_SLOP_PX));
   if (label) return { kind: 'side', sideIndex: label.sideIndex } as const;
 
   const position = toPlanPoint(viewport, point);
@@ -74,8 +73,8 @@ function findSideTarget(
 }
 
 /**
- * Finds what a tap means. A vertex lies on its sides, so where both are in reach it competes with
- * the side's midpoint, and the nearer one wins.
+ * Returns the target of a tap. A vertex lies on its sides, so when `point` is within the hit radius
+ * of both, the nearer of the vertex and the side's midpoint is selected.
  */
 export function findTouchTarget(
   drawing: Drawing,

@@ -5,10 +5,10 @@ import type { LengthInput } from '@/types/input.types';
 import type { DeviceLocale } from '@/types/locale.types';
 import type { Unit } from '@/types/value.types';
 
+import { findUndeterminedSide } from './determinacy';
 import type { EditorState, LengthEntry } from './editorState';
 import { isOutlineVisible, updateView } from './editorView';
 import { getSideCount } from './edits';
-import { findUndeterminedSide } from './parallelSides';
 import { setSideLength, type SideLengthChange } from './sideLength';
 
 /** What the text in the length entry would do. `refused` is a valid length that does not fit. */

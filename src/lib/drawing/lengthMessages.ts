@@ -4,11 +4,13 @@ import { i18n } from '@/locales/i18n';
 import type { Drawing } from '@/types/drawing.types';
 import type { Unit } from '@/types/value.types';
 
-import { getSideLength } from './edits';
-import { isSideDetermined } from './parallelSides';
+import { isCalculatedSlant, isSideDetermined } from './determinacy';
+import { getSideLength, isSideTyped } from './edits';
 import type { SideLengthChange } from './sideLength';
 
 const t = i18n.getFixedT(null, 'drawing');
+
+const MAX_LISTED_SIDE_COUNT = 8;
 
 export function listSideLetters(sideIndexes: readonly number[]): string {
   return sideIndexes.map(getSideLetter).join(', ');
@@ -16,17 +18,23 @@ export function listSideLetters(sideIndexes: readonly number[]): string {
 
 /** Names the other sides that a typed length changes. */
 export function describeSideChange(
-  { drawing, resizedSideIndexes, turnedSideIndex }: SideLengthChange,
+  { drawing, resizedSideIndexes, rotatedSideIndexes }: SideLengthChange,
   unit: Unit,
   { formatLength }: Formatter,
 ): string {
-  const sideIndex = turnedSideIndex ?? resizedSideIndexes[0];
+  const changedIndexes = [...new Set([...resizedSideIndexes, ...rotatedSideIndexes])].sort(
+    (left, right) => left - right,
+  );
+  const [sideIndex] = changedIndexes;
   if (sideIndex === undefined) return t('entry.noOtherChange');
-  if (resizedSideIndexes.length > 1) {
-    return t('entry.sidesChange', { sides: listSideLetters(resizedSideIndexes) });
+  if (changedIndexes.length > MAX_LISTED_SIDE_COUNT) {
+    return t('entry.manySidesChange', { sideCount: changedIndexes.length });
+  }
+  if (changedIndexes.length > 1) {
+    return t('entry.sidesChange', { sides: listSideLetters(changedIndexes) });
   }
   const length = formatLength(getSideLength(drawing, sideIndex), unit);
-  const messageKey = turnedSideIndex === null ? 'entry.sideChange' : 'entry.sideTurn';
+  const messageKey = rotatedSideIndexes.length === 0 ? 'entry.sideChange' : 'entry.sideTurn';
   return t(messageKey, { side: getSideLetter(sideIndex), length });
 }
 
@@ -38,7 +46,9 @@ export function describeCurrentLength(
   { formatLength }: Formatter,
 ): string {
   const length = formatLength(getSideLength(drawing, sideIndex), unit);
-  if (drawing.typedSideIndexes.includes(sideIndex)) return t('entry.current.typed', { length });
+  if (isSideTyped(drawing, sideIndex) && !isCalculatedSlant(drawing, sideIndex)) {
+    return t('entry.current.typed', { length });
+  }
   return t(`entry.current.${isSideDetermined(drawing, sideIndex) ? 'calculated' : 'drawn'}`, {
     length,
   });

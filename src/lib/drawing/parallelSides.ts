@@ -1,5 +1,6 @@
 import { wrapIndex } from '@/lib/geometry/cyclic';
 import { calculateEdgeDirection, getEdge, type Direction } from '@/lib/geometry/outline';
+import { calculateDotProduct, type Vector } from '@/lib/geometry/vector';
 import type { Drawing } from '@/types/drawing.types';
 
 import { getSideCount } from './edits';
@@ -14,8 +15,10 @@ export function getSideDirection(
   return calculateEdgeDirection(getEdge(vertices, sideIndex));
 }
 
-export function calculateDotProduct(first: Direction, second: Direction): number {
-  return first.x * second.x + first.y * second.y;
+/** The displacement from the side's start to its end, in millimetres. */
+export function getSideVector({ vertices }: Drawing, sideIndex: number): Vector {
+  const { start, end } = getEdge(vertices, sideIndex);
+  return { x: end.xMm - start.xMm, y: end.yMm - start.yMm };
 }
 
 export function arePerpendicular(first: Direction, second: Direction): boolean {
@@ -39,19 +42,4 @@ export function findParallelSides(drawing: Drawing, sideIndex: number): number[]
   return listFollowingSides(drawing, sideIndex).filter((otherIndex) =>
     areParallel(direction, getSideDirection(drawing, otherIndex)),
   );
-}
-
-/** A side is determined when it is typed, or when it has parallel sides and all of them are. */
-export function isSideDetermined(drawing: Drawing, sideIndex: number): boolean {
-  const isTyped = (index: number) => drawing.typedSideIndexes.includes(index);
-  if (isTyped(sideIndex)) return true;
-  const parallelSides = findParallelSides(drawing, sideIndex);
-  return parallelSides.length > 0 && parallelSides.every(isTyped);
-}
-
-/** Returns the first side from `startIndex` on whose length is not determined, or null. */
-export function findUndeterminedSide(drawing: Drawing, startIndex: number): number | null {
-  const sideIndex = wrapIndex(startIndex, getSideCount(drawing));
-  const sideIndexes = [sideIndex, ...listFollowingSides(drawing, sideIndex)];
-  return sideIndexes.find((index) => !isSideDetermined(drawing, index)) ?? null;
 }

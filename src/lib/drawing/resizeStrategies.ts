@@ -1,22 +1,19 @@
 import { getCyclicItem, wrapIndex } from '@/lib/geometry/cyclic';
+import { translateVertex, type Direction } from '@/lib/geometry/outline';
 import {
-  calculateDistance,
-  calculateEdgeDirection,
-  getEdge,
-  translateVertex,
-  type Direction,
-} from '@/lib/geometry/outline';
+  calculateCrossProduct,
+  calculateDotProduct,
+  rotateVector,
+  scaleVector,
+  type Vector,
+} from '@/lib/geometry/vector';
 import type { Drawing } from '@/types/drawing.types';
 import type { Vertex } from '@/types/room.types';
 
-import { getSideLength, LENGTH_TOLERANCE_MM, moveVertex, roundVertex } from './edits';
-import {
-  areParallel,
-  arePerpendicular,
-  calculateDotProduct,
-  getSideDirection,
-  listFollowingSides,
-} from './parallelSides';
+import { solveClosure, type Unknowns } from './closureSolver';
+import { getSideLength, ROUNDING_TOLERANCE_MM, roundVertex } from './edits';
+import { areParallel, getSideDirection, getSideVector } from './parallelSides';
+import { findMainAxis, findSlantedSides } from './slants';
 
 export interface ResizeRequest {
   drawing: Drawing;
@@ -24,37 +21,21 @@ export interface ResizeRequest {
   lengthMm: number;
 }
 
-/** The signed distance from `origin` to `vertex`, measured along `direction`. */
-function projectVertex(vertex: Vertex, origin: Vertex, direction: Direction): number {
-  return (vertex.xMm - origin.xMm) * direction.x + (vertex.yMm - origin.yMm) * direction.y;
-}
-
-/** The millimetres that side `absorberIndex` would lose. Negative when it would grow. */
-function calculateShortening(
-  { drawing, sideIndex, lengthMm }: ResizeRequest,
-  absorberIndex: number,
-): number {
-  const alignment = calculateDotProduct(
-    getSideDirection(drawing, sideIndex),
-    getSideDirection(drawing, absorberIndex),
-  );
-  return (lengthMm - getSideLength(drawing, sideIndex)) * alignment;
-}
-
 /**
  * Moves the vertices between the side and side `absorberIndex` together. Returns null when that
- * side would vanish or reverse.
+ * side is parallel and would vanish or reverse. An absorber that is not parallel rotates.
  */
 export function shiftVerticesBetween(
-  request: ResizeRequest,
+  { drawing, sideIndex, lengthMm }: ResizeRequest,
   absorberIndex: number,
 ): Vertex[] | null {
-  const { drawing, sideIndex, lengthMm } = request;
   const direction = getSideDirection(drawing, sideIndex);
+  const absorberDirection = getSideDirection(drawing, absorberIndex);
   const differenceMm = lengthMm - getSideLength(drawing, sideIndex);
   const remainderMm =
-    getSideLength(drawing, absorberIndex) - calculateShortening(request, absorberIndex);
-  if (remainderMm < LENGTH_TOLERANCE_MM) return null;
+    getSideLength(drawing, absorberIndex) -
+    differenceMm * calculateDotProduct(direction, absorberDirection);
+  if (areParallel(direction, absorberDirection) && remainderMm < ROUNDING_TOLERANCE_MM) return null;
 
   const getOffset = (index: number) => wrapIndex(index - sideIndex - 1, drawing.vertices.length);
   return drawing.vertices.map((vertex, vertexIndex) =>
@@ -64,84 +45,50 @@ export function shiftVerticesBetween(
   );
 }
 
-/**
- * Shortens several of `parallelSideIndexes` in proportion to their lengths. Returns null when
- * they are too short even together.
- */
-export function distributeDifference(
-  request: ResizeRequest,
-  parallelSideIndexes: readonly number[],
-): Vertex[] | null {
-  const { drawing, sideIndex, lengthMm } = request;
-  const absorberIndexes = parallelSideIndexes.filter(
-    (index) => calculateShortening(request, index) > 0,
-  );
-  if (absorberIndexes.length === 0) return null;
-  const totalMm = absorberIndexes.reduce((sum, index) => sum + getSideLength(drawing, index), 0);
+/** Rotates `side` to the diagonal of its quadrant between `axis` and its normal. */
+function rotateToDiagonal(side: Vector, axis: Direction): Vector {
+  const sine = calculateCrossProduct(axis, side);
+  const cosine = calculateDotProduct(axis, side);
+  const diagonalRad = Math.atan2(Math.sign(sine), Math.sign(cosine));
+  return rotateVector(side, diagonalRad - Math.atan2(sine, cosine));
+}
 
-  let stepLengthMm = getSideLength(drawing, sideIndex);
-  const differenceMm = lengthMm - stepLengthMm;
-  let vertices: Vertex[] | null = drawing.vertices;
-  for (const absorberIndex of absorberIndexes) {
-    stepLengthMm += (differenceMm * getSideLength(drawing, absorberIndex)) / totalMm;
-    vertices &&= shiftVerticesBetween(
-      { drawing: { ...drawing, vertices }, sideIndex, lengthMm: stepLengthMm },
-      absorberIndex,
-    );
+/** Returns the side vectors with the side resized, and `scaledIndexes` scaled by the same factor. */
+export function scaleSides(
+  { drawing, sideIndex, lengthMm }: ResizeRequest,
+  scaledIndexes: readonly number[] = [],
+): Vector[] {
+  const factor = lengthMm / getSideLength(drawing, sideIndex);
+  return drawing.vertices.map((_, index) => {
+    const side = getSideVector(drawing, index);
+    return index === sideIndex || scaledIndexes.includes(index) ? scaleVector(side, factor) : side;
+  });
+}
+
+/** Returns the side vectors with the side resized, and every slanted side at 45°. */
+export function resetSlantAngles(request: ResizeRequest): Vector[] {
+  const axis = findMainAxis(request.drawing);
+  const slantedIndexes = findSlantedSides(request.drawing);
+  return scaleSides(request).map((side, index) =>
+    slantedIndexes.includes(index) ? rotateToDiagonal(side, axis) : side,
+  );
+}
+
+/** Closes `initialSides` by changing only `unknowns`. The side's start vertex does not move. */
+export function solveOutline(
+  { drawing, sideIndex }: ResizeRequest,
+  initialSides: readonly Vector[],
+  unknowns: Unknowns,
+): Vertex[] | null {
+  const sides = solveClosure(initialSides, unknowns, findMainAxis(drawing));
+  if (!sides) return null;
+
+  const vertices = [...drawing.vertices];
+  let position = getCyclicItem(vertices, sideIndex);
+  for (let offset = 1; offset < vertices.length; offset += 1) {
+    const { x, y } = getCyclicItem(sides, sideIndex + offset - 1);
+    position = { xMm: position.xMm + x, yMm: position.yMm + y };
+    vertices[wrapIndex(sideIndex + offset, vertices.length)] = roundVertex(position);
   }
   return vertices;
-}
-
-/** Scales a rectilinear outline along the side. Returns null for any other, whose angles would change. */
-export function stretchOutline({ drawing, sideIndex, lengthMm }: ResizeRequest): Vertex[] | null {
-  const direction = getSideDirection(drawing, sideIndex);
-  const isRectilinear = listFollowingSides(drawing, sideIndex)
-    .map((otherIndex) => getSideDirection(drawing, otherIndex))
-    .every((other) => areParallel(direction, other) || arePerpendicular(direction, other));
-  if (!isRectilinear) return null;
-
-  const start = getCyclicItem(drawing.vertices, sideIndex);
-  const growth = lengthMm / getSideLength(drawing, sideIndex) - 1;
-  return drawing.vertices.map((vertex) =>
-    roundVertex(
-      translateVertex(vertex, direction, growth * projectVertex(vertex, start, direction)),
-    ),
-  );
-}
-
-function placeEndVertex({ drawing, sideIndex }: ResizeRequest, position: Vertex): Vertex[] {
-  return moveVertex(drawing, wrapIndex(sideIndex + 1, drawing.vertices.length), position).vertices;
-}
-
-/**
- * Moves the end vertex so that the next side keeps its length. Returns null when the two lengths
- * cannot form a triangle with the distance between their outer vertices.
- */
-export function pivotEndVertex(request: ResizeRequest): Vertex[] | null {
-  const { drawing, sideIndex, lengthMm } = request;
-  const { start, end } = getEdge(drawing.vertices, sideIndex);
-  const pivot = getCyclicItem(drawing.vertices, sideIndex + 2);
-  const baseMm = calculateDistance(start, pivot);
-  if (baseMm === 0) return null;
-
-  const nextLengthMm = calculateDistance(end, pivot);
-  const alongBaseMm = (lengthMm ** 2 - nextLengthMm ** 2 + baseMm ** 2) / (2 * baseMm);
-  if (Math.abs(alongBaseMm) > lengthMm) return null;
-
-  const baseDirection = calculateEdgeDirection({ start, end: pivot });
-  const normal = { x: -baseDirection.y, y: baseDirection.x };
-  const sideOfBase = projectVertex(end, start, normal) < 0 ? -1 : 1;
-  const heightMm = sideOfBase * Math.sqrt(lengthMm ** 2 - alongBaseMm ** 2);
-  const basePoint = translateVertex(start, baseDirection, alongBaseMm);
-  return placeEndVertex(request, translateVertex(basePoint, normal, heightMm));
-}
-
-/** Moves the end vertex along the side. */
-export function slideEndVertex(request: ResizeRequest): Vertex[] {
-  const { drawing, sideIndex, lengthMm } = request;
-  const start = getCyclicItem(drawing.vertices, sideIndex);
-  return placeEndVertex(
-    request,
-    translateVertex(start, getSideDirection(drawing, sideIndex), lengthMm),
-  );
 }

@@ -10,14 +10,19 @@ import { estimateLabelWidth, LABEL_HEIGHT_PX } from '@/lib/plan/dimensionLayout'
 import { getActiveVertexIndex, getVisibleDrawing, type EditorState } from './editorState';
 import { getSideLength, listSideIndexes } from './edits';
 import type { LabelBox } from './hitTesting';
-import { isPointVisible, toScreenPoint, type ScreenPoint, type Size } from './viewport';
+import {
+  areBoxesOverlapping,
+  isPointVisible,
+  toScreenPoint,
+  type Box,
+  type Size,
+} from './viewport';
 
 export interface SideLabel extends LabelBox {
   text: string;
 }
 
 type LabelFormat = (sideIndex: number, lengthMm: number) => string;
-type Box = Size & { center: ScreenPoint };
 
 /** A shorter side is labelled only while it is edited or has the selected vertex. */
 const MIN_LABELLED_SIDE_PX = 30;
@@ -28,13 +33,6 @@ const HANDLE_SIZE_PX = 16;
 const LABEL_GAP_PX = 10;
 const CANVAS_MARGIN_PX = 2;
 const ENTRY_CONTROLS_WIDTH_PX = 54;
-
-function areBoxesOverlapping(first: Box, second: Box): boolean {
-  return (
-    2 * Math.abs(first.center.xPx - second.center.xPx) < first.widthPx + second.widthPx &&
-    2 * Math.abs(first.center.yPx - second.center.yPx) < first.heightPx + second.heightPx
-  );
-}
 
 /** Returns the label outside its side and inside it, where that is still on the canvas. */
 function listOffsetPlacements(
@@ -78,7 +76,7 @@ function createCenteredLabels(
   const { viewport, lengthEntry } = state;
   const drawing = getVisibleDrawing(state);
   return listSideIndexes(drawing).flatMap((sideIndex) => {
-    // A label on the dashed closing edge would catch the taps that add the next vertex.
+    // A label on the dashed closing edge would intercept the taps that add the next vertex.
     if (!drawing.isClosed && !lengthEntry && sideIndex === drawing.vertices.length - 1) return [];
     const lengthMm = getSideLength(drawing, sideIndex);
     const isShort = lengthMm * viewport.pixelsPerMm < minSidePx;

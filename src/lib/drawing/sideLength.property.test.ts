@@ -1,9 +1,11 @@
 import * as fc from 'fast-check';
 
+import { calculateNetArea } from '@/lib/geometry/roomAreas';
 import type { Drawing } from '@/types/drawing.types';
+import { buildVertices } from '@dev/testing/builders';
 
-import { getSideLength, listSideIndexes } from './edits';
-import { findUndeterminedSide } from './parallelSides';
+import { dependsOnSketchedAngle, findUndeterminedSide } from './determinacy';
+import { EMPTY_DRAWING, getSideLength, listSideIndexes } from './edits';
 import { setSideLength } from './sideLength';
 import { createTemplateDrawing } from './templates';
 
@@ -48,7 +50,11 @@ function typeUntilDetermined(template: Drawing, lengthsMm: number[], startIndex:
     drawing = change.drawing;
     sideIndex = findUndeterminedSide(drawing, sideIndex + 1);
   }
-  return listSideIndexes(drawing).map((index) => Math.round(getSideLength(drawing, index)));
+  return drawing;
+}
+
+function listLengths(drawing: Drawing): number[] {
+  return listSideIndexes(drawing).map((index) => getSideLength(drawing, index));
 }
 
 it.each(Object.entries(SIDE_LENGTH_BUILDERS))(
@@ -56,11 +62,65 @@ it.each(Object.entries(SIDE_LENGTH_BUILDERS))(
   (name, buildLengths) => {
     fc.assert(
       fc.property(partLengths.map(buildLengths), fc.nat(3), (lengthsMm, startIndex) => {
-        expect(
-          typeUntilDetermined(createTemplateDrawing(name, 'm'), lengthsMm, startIndex),
-        ).toEqual(lengthsMm);
+        const drawing = typeUntilDetermined(
+          createTemplateDrawing(name, 'm'),
+          lengthsMm,
+          startIndex,
+        );
+        expect(listLengths(drawing).map(Math.round)).toEqual(lengthsMm);
       }),
       { seed: 20_270_108, numRuns: 500 },
+    );
+  },
+);
+
+/** Turns free lengths into the vertices of a room of each shape. */
+// prettier-ignore
+const SLANTED_OUTLINE_BUILDERS = {
+  triangle: ([base, apexX, height]) => [[0, 0], [base, 0], [apexX + 50, height]],
+  trapezoid: ([top, run, height]) => [[0, 0], [top, 0], [top + run, height], [0, height]],
+  cutCorner: ([top, run, rise, right]) =>
+    [[0, 0], [top, 0], [top + run, rise], [top + run, rise + right], [0, rise + right]],
+  bay: ([left, leftRun, front, rightRun, right, depth, width]) => [
+    [-leftRun - left, 0], [-leftRun, 0], [0, -depth], [front, -depth], [front + rightRun, 0],
+    [front + rightRun + right, 0], [front + rightRun + right, width], [-leftRun - left, width],
+  ],
+  adjacentCuts: ([top, leftRun, leftRise, rightRun, rightRise, base]) => [
+    [0, 0], [top, 0], [top + rightRun, rightRise], [top + rightRun, leftRise + rightRise + base],
+    [-leftRun, leftRise + rightRise + base], [-leftRun, leftRise],
+  ],
+  oppositeCuts: ([top, topRun, topRise, side, bottomRun, bottomRise]) => [
+    [-bottomRun, 0], [top, 0], [top + topRun, topRise], [top + topRun, topRise + side + bottomRise],
+    [0, topRise + side + bottomRise], [-bottomRun, topRise + side],
+  ],
+};
+
+/** A true length, and its sketch at 50% to 200% of that length on a 500 mm grid. */
+const sketchedPart = fc
+  .tuple(fc.integer({ min: 3, max: 60 }), fc.integer({ min: 50, max: 200 }))
+  .map(([decimetres, scalePct]) => ({
+    trueMm: decimetres * 100,
+    sketchMm: Math.ceil((decimetres * scalePct) / 500) * 500,
+  }));
+
+it.each(Object.entries(SLANTED_OUTLINE_BUILDERS))(
+  'gives the true area of a roughly sketched %s from any side, in either winding',
+  (name, buildCoordinates) => {
+    const sketchedParts = fc.array(sketchedPart, { minLength: 7, maxLength: 7 });
+    fc.assert(
+      fc.property(sketchedParts, fc.nat(7), fc.boolean(), (parts, startIndex, isReversed) => {
+        const [room, sketch] = ['trueMm', 'sketchMm'].map((key) => {
+          const vertices = buildVertices(buildCoordinates(parts.map((part) => part[key])));
+          if (isReversed) vertices.reverse();
+          return { ...EMPTY_DRAWING, vertices, isClosed: true };
+        });
+        const drawing = typeUntilDetermined(sketch, listLengths(room), startIndex);
+        // Only this shape has lengths that fit two rooms.
+        fc.pre(name !== 'oppositeCuts' || !dependsOnSketchedAngle(drawing));
+        const errorMm2 = calculateNetArea(drawing.vertices).minus(calculateNetArea(room.vertices));
+        expect(errorMm2.abs().toNumber()).toBeLessThan(1000);
+      }),
+      { seed: 20_270_108, numRuns: 300 },
     );
   },
 );

@@ -4,8 +4,8 @@ import type { Drawing } from '@/types/drawing.types';
 import type { Unit } from '@/types/value.types';
 import { buildVertices } from '@dev/testing/builders';
 
-import { EMPTY_DRAWING, flipDrawing, getSideLength, rotateDrawing } from './edits';
-import { findUndeterminedSide } from './parallelSides';
+import { dependsOnSketchedAngle, findUndeterminedSide } from './determinacy';
+import { EMPTY_DRAWING, flipDrawing, getSideLength, listSideIndexes, rotateDrawing } from './edits';
 import { setSideLength } from './sideLength';
 import { createTemplateDrawing } from './templates';
 
@@ -21,6 +21,14 @@ const DRAWINGS = {
   triangle: buildDrawing([[0, 0], [5000, 500], [2000, 3500]]),
   rightTriangle: buildDrawing([[0, 0], [4000, 0], [4000, 3000]]),
   tiltedSquare: buildDrawing([[0, 0], [4000, 3000], [1000, 7000], [-3000, 4000]]),
+  cutCorner: buildDrawing([[0, 0], [4000, 0], [5000, 1000], [5000, 4000], [0, 4000]]),
+  tiltedCutCorner: buildDrawing([[0, 0], [3200, 2400], [3400, 3800], [1600, 6200], [-2400, 3200]]),
+  trapezoid: buildDrawing([[0, 0], [4000, 0], [5000, 3000], [0, 3000]]),
+  bay: { ...createTemplateDrawing('bay', 'm'), typedSideIndexes: [] },
+  adjacentCuts: buildDrawing([[1000, 0], [4000, 0], [5000, 1000], [5000, 4000], [0, 4000], [0, 1000]]),
+  oppositeCuts: buildDrawing([[0, 0], [4000, 0], [5000, 1000], [5000, 4000], [1000, 4000], [0, 3000]]),
+  threeCuts: buildDrawing([[1000, 0], [4000, 0], [5000, 1000], [5000, 3000], [4000, 4000], [0, 4000], [0, 1000]]),
+  gable: buildDrawing([[0, 0], [2000, -2000], [4000, 0], [4000, 3000], [0, 3000]]),
   line: buildDrawing([[0, 0], [3000, 4000]], false),
   dart: buildDrawing([[0, 0], [2000, 1000], [500, 3000], [6000, 1500]]),
 };
@@ -30,6 +38,25 @@ function typeLengths(drawing: Drawing, lengthsMm: number[]): Drawing {
     (current, lengthMm, sideIndex) => setSideLength(current, sideIndex, lengthMm).drawing,
     drawing,
   );
+}
+
+/** Types the sides that "Next" visits from `startIndex`; none may need a confirmation. */
+function typeUntilDetermined(sketch: Drawing, lengthsMm: number[], startIndex = 0) {
+  let drawing = sketch;
+  let sideIndex = findUndeterminedSide(drawing, startIndex);
+  while (sideIndex !== null) {
+    const change = setSideLength(drawing, sideIndex, lengthsMm[sideIndex]);
+    expect(change.overwrittenSideIndexes).toEqual([]);
+    drawing = change.drawing;
+    sideIndex = findUndeterminedSide(drawing, sideIndex + 1);
+  }
+  return drawing;
+}
+
+/** Keeps the first vertex, so that the order of the sides is reversed. */
+function reverseWinding(drawing: Drawing): Drawing {
+  const [first, ...others] = drawing.vertices;
+  return { ...drawing, vertices: [first, ...others.reverse()] };
 }
 
 function getArea({ vertices }: Drawing, unit: Unit = 'm'): string {
@@ -113,7 +140,8 @@ describe('without a parallel side', () => {
   });
 
   it('reports the side whose angle changes', () => {
-    expect(setSideLength(DRAWINGS.rightTriangle, 0, 6000).turnedSideIndex).toBe(1);
+    const drawing = { ...DRAWINGS.trapezoid, typedSideIndexes: [2, 3] };
+    expect(setSideLength(drawing, 0, 3000).rotatedSideIndexes).toEqual([1]);
   });
 
   it('overwrites the next side when the lengths cannot form a triangle', () => {
@@ -131,8 +159,74 @@ describe('without a parallel side', () => {
     expect(setSideLength(drawing, 2, 5500).drawing.isClosed).toBe(true);
   });
 
-  it('refuses a length that would make edges cross', () => {
-    expect(setSideLength(DRAWINGS.dart, 0, 9000)).toBeNull();
+  it('refuses a length for which no candidate outline is valid', () => {
+    const drawing = { ...DRAWINGS.dart, typedSideIndexes: [1, 2, 3] };
+    expect(setSideLength(drawing, 2, 100)).toBeNull();
+  });
+});
+
+describe('with slanted sides', () => {
+  describe.each([
+    ['cutCorner', [6000, 4243, 4000, 9000, 7000], '58.50'],
+    ['cutCorner', [6000, 5000, 3000, 9000, 7000], '57.00'],
+    ['tiltedCutCorner', [6000, 5000, 3000, 9000, 7000], '57.00'],
+    ['trapezoid', [3000, 5000, 6000, 4000], '18.00'],
+    ['bay', [1000, 1000, 2000, 1000, 1800, 5000, 6000, 5000], '32.08'],
+    ['adjacentCuts', [4000, 5000, 2000, 7800, 5400, 1000], '40.56'],
+    ['oppositeCuts', [6000, 5000, 3000, 7800, 1300, 6500], '56.70'],
+    ['gable', [5000, 5000, 2000, 8000, 2000], '28.00'],
+    ['rightTriangle', [5000, 5000, 6000], '12.00'],
+  ])('%s typed as %j mm', (name, lengthsMm, expectedArea) => {
+    const listAreas = (sketch: Drawing, sideLengthsMm: number[]) =>
+      sideLengthsMm.map((_, index) => getArea(typeUntilDetermined(sketch, sideLengthsMm, index)));
+
+    it(`gives ${expectedArea} sq m from every starting side`, () => {
+      expect(new Set(listAreas(DRAWINGS[name], lengthsMm))).toEqual(new Set([expectedArea]));
+    });
+
+    it(`gives ${expectedArea} sq m in the opposite winding`, () => {
+      const areas = listAreas(reverseWinding(DRAWINGS[name]), [...lengthsMm].reverse());
+      expect(new Set(areas)).toEqual(new Set([expectedArea]));
+    });
+
+    it('no longer depends on a sketched angle', () => {
+      expect(dependsOnSketchedAngle(typeUntilDetermined(DRAWINGS[name], lengthsMm))).toBe(false);
+    });
+  });
+
+  it('keeps right angles exact when the length of the slanted side is rounded', () => {
+    const { vertices } = typeLengths(DRAWINGS.cutCorner, [6000, 4243, 4000, 9000, 7000]);
+    const [origin] = vertices;
+    const offsetsMm = vertices.map(({ xMm, yMm }) => [xMm - origin.xMm, yMm - origin.yMm]);
+    // prettier-ignore
+    expect(offsetsMm.map((offset) => offset.map((mm) => Number(mm.toFixed(4))))).toEqual([[0, 0], [6000, 0], [9000, 3000], [9000, 7000], [0, 7000]]);
+  });
+
+  it('overwrites a slanted side that the other lengths contradict', () => {
+    const drawing = typeLengths(DRAWINGS.cutCorner, [6000, 4243, 4000, 9000]);
+    expect(setSideLength(drawing, 4, 7100).overwrittenSideIndexes).toEqual([1]);
+  });
+
+  it('moves no vertex for a rounded length of a calculated slanted side', () => {
+    const drawing = { ...DRAWINGS.cutCorner, typedSideIndexes: [2, 3, 4, 0] };
+    expect(setSideLength(drawing, 1, 1410).drawing.vertices).toEqual(drawing.vertices);
+  });
+
+  it('reverses the slope of a slanted side when the lengths require it', () => {
+    expect(getArea(typeLengths(DRAWINGS.trapezoid, [6000, 5000, 3000, 4000]))).toBe('18.00');
+  });
+});
+
+describe('dependsOnSketchedAngle', () => {
+  it('is true while a side next to a cut corner is not typed', () => {
+    expect(dependsOnSketchedAngle({ ...DRAWINGS.cutCorner, typedSideIndexes: [0, 3, 4] })).toBe(
+      true,
+    );
+  });
+
+  it.each(['threeCuts', 'oppositeCuts'])('is true for %s with every side typed', (name) => {
+    const drawing = { ...DRAWINGS[name], typedSideIndexes: listSideIndexes(DRAWINGS[name]) };
+    expect(dependsOnSketchedAngle(drawing)).toBe(true);
   });
 });
 
@@ -147,6 +241,10 @@ describe('findUndeterminedSide', () => {
 
   it('continues from the last side to the first', () => {
     expect(findUndeterminedSide({ ...L_SHAPE, typedSideIndexes: [5] }, 6)).toBe(0);
+  });
+
+  it('finds a side whose parallel side is typed when a slanted side lies between them', () => {
+    expect(findUndeterminedSide({ ...DRAWINGS.cutCorner, typedSideIndexes: [0, 1, 2] }, 3)).toBe(3);
   });
 
   it('needs all three sides of a triangle', () => {

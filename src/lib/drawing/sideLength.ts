@@ -3,7 +3,8 @@ import { validatePolygon } from '@/lib/geometry/validation';
 import type { Drawing } from '@/types/drawing.types';
 import type { Vertex } from '@/types/room.types';
 
-import { getSideLength, isSideResized } from './edits';
+import { isCalculatedSlant, MEASUREMENT_TOLERANCE_MM } from './determinacy';
+import { getSideCount, getSideLength, isSideResized, isSideTyped } from './edits';
 import {
   areParallel,
   findParallelSides,
@@ -11,74 +12,160 @@ import {
   listFollowingSides,
 } from './parallelSides';
 import {
-  distributeDifference,
-  pivotEndVertex,
+  resetSlantAngles,
+  scaleSides,
   shiftVerticesBetween,
-  slideEndVertex,
-  stretchOutline,
+  solveOutline,
   type ResizeRequest,
 } from './resizeStrategies';
+import { findSlantedSides, groupSlantedSides, isTriangle, keepsSlantQuadrants } from './slants';
 
 export interface SideLengthChange {
   drawing: Drawing;
   /** The other sides whose length changes. */
   resizedSideIndexes: number[];
-  /** The side whose direction changes. Null when every angle is kept. */
-  turnedSideIndex: number | null;
-  /** The resized sides whose length the user had typed. These need the user's confirmation. */
+  /** The other sides whose direction changes. */
+  rotatedSideIndexes: number[];
+  /** The resized sides that lose a length the user typed. These need the user's confirmation. */
   overwrittenSideIndexes: number[];
 }
 
-/** Sides that are not typed come first, nearest first. Typed sides follow, oldest first. */
-function rankAbsorbers({ drawing, sideIndex }: ResizeRequest): number[] {
+/** Outlines in which the side has the requested length, in order of preference. */
+type Candidates = Generator<Vertex[] | null>;
+
+/** Bounds the solver runs per keystroke on an outline with many typed sides. */
+const MAX_OVERWRITE_ATTEMPT_COUNT = 8;
+
+/** Lists the other sides that are not typed, nearest first. */
+function listUntypedSides({ drawing, sideIndex }: ResizeRequest): number[] {
   const sideCount = drawing.vertices.length;
-  const getTypingOrder = (index: number) => drawing.typedSideIndexes.indexOf(index);
   const getDistance = (index: number) =>
     Math.min(wrapIndex(index - sideIndex, sideCount), wrapIndex(sideIndex - index, sideCount));
-  return findParallelSides(drawing, sideIndex).sort(
-    (left, right) =>
-      getTypingOrder(left) - getTypingOrder(right) || getDistance(left) - getDistance(right),
-  );
+  return listFollowingSides(drawing, sideIndex)
+    .filter((index) => !isSideTyped(drawing, index))
+    .sort((left, right) => getDistance(left) - getDistance(right));
 }
 
-/** Yields outlines in which the side has the requested length, in order of preference. */
-function* generateCandidates(request: ResizeRequest): Generator<Vertex[] | null> {
-  const { drawing, sideIndex } = request;
-  const closingSideIndex = drawing.vertices.length - 1;
-  const absorberIndexes = rankAbsorbers(request);
-  const untypedIndexes = absorberIndexes.filter(
-    (index) => !drawing.typedSideIndexes.includes(index),
-  );
-  const typedIndexes = absorberIndexes.slice(untypedIndexes.length);
+/** Three lengths determine every angle of a triangle, so both of its other sides can rotate. */
+function listRotatableSides({ drawing, sideIndex }: ResizeRequest): number[] {
+  return isTriangle(drawing) ? listFollowingSides(drawing, sideIndex) : findSlantedSides(drawing);
+}
 
-  for (const absorberIndex of untypedIndexes) yield shiftVerticesBetween(request, absorberIndex);
-  // In a room much smaller than its template, no single side can absorb the difference.
-  yield distributeDifference(request, untypedIndexes);
-  for (const absorberIndex of typedIndexes) yield shiftVerticesBetween(request, absorberIndex);
-  yield stretchOutline(request);
-  // The closing edge of an open outline has no angle of its own to keep.
-  if (!drawing.isClosed && sideIndex !== closingSideIndex) {
+/** The closing edge of an open outline has no direction to keep unless it lies along an axis. */
+function isClosingEdgeFree(drawing: Drawing): boolean {
+  const closingSideIndex = drawing.vertices.length - 1;
+  if (drawing.isClosed || isSideTyped(drawing, closingSideIndex)) return false;
+  return getSideCount(drawing) === 1 || findSlantedSides(drawing).includes(closingSideIndex);
+}
+
+/** Keeps every typed length. Untyped lengths change before any angle does. */
+function* generatePreservingCandidates(request: ResizeRequest): Candidates {
+  const { drawing, sideIndex, lengthMm } = request;
+  const differenceMm = Math.abs(lengthMm - getSideLength(drawing, sideIndex));
+  if (isCalculatedSlant(drawing, sideIndex) && differenceMm <= MEASUREMENT_TOLERANCE_MM) {
+    yield drawing.vertices;
+  }
+
+  const untypedIndexes = listUntypedSides(request);
+  const parallelIndexes = findParallelSides(drawing, sideIndex);
+  const absorberIndexes = untypedIndexes.filter((index) => parallelIndexes.includes(index));
+  for (const absorberIndex of absorberIndexes) yield shiftVerticesBetween(request, absorberIndex);
+
+  const closingSideIndex = drawing.vertices.length - 1;
+  if (sideIndex !== closingSideIndex && isClosingEdgeFree(drawing)) {
     yield shiftVerticesBetween(request, closingSideIndex);
   }
-  if (drawing.typedSideIndexes.includes(wrapIndex(sideIndex + 1, drawing.vertices.length))) {
-    yield pivotEndVertex(request);
+
+  const sides = scaleSides(request);
+  const nearestIndexes = untypedIndexes.slice(0, 2);
+  yield solveOutline(request, sides, { resizableIndexes: nearestIndexes, rotatableGroups: [] });
+
+  // The solver converges on a solution near its initial guess, and that solution can be invalid.
+  const initialGuesses = [scaleSides(request, absorberIndexes), sides];
+  for (const guess of initialGuesses) {
+    yield solveOutline(request, guess, { resizableIndexes: untypedIndexes, rotatableGroups: [] });
   }
-  yield slideEndVertex(request);
+
+  const rotatableIndexes = listRotatableSides(request);
+  const singleSideGroups = rotatableIndexes.map((index) => [index]);
+  for (const rotatableGroups of [groupSlantedSides(drawing), singleSideGroups]) {
+    for (const guess of [...initialGuesses, resetSlantAngles(request)]) {
+      yield solveOutline(request, guess, { resizableIndexes: untypedIndexes, rotatableGroups });
+    }
+  }
+
+  const freeSideIndex = untypedIndexes.find((index) => rotatableIndexes.includes(index));
+  if (freeSideIndex !== undefined) yield shiftVerticesBetween(request, freeSideIndex);
 }
 
-function describeChange(
-  { drawing, sideIndex }: ResizeRequest,
-  vertices: Vertex[],
-): SideLengthChange {
-  const resizedSideIndexes = listFollowingSides(drawing, sideIndex)
-    .filter((index) => isSideResized(drawing, vertices, index))
-    .sort((left, right) => left - right);
-  const turnedSideIndex = listFollowingSides(drawing, sideIndex).find(
+/** Replaces one typed length, oldest first: a slanted side, then a parallel side, then any side. */
+function* generateOverwritingCandidates(request: ResizeRequest): Candidates {
+  const { drawing, sideIndex } = request;
+  const typedIndexes = drawing.typedSideIndexes.filter((index) => index !== sideIndex);
+  const untypedIndexes = listUntypedSides(request);
+  const parallelIndexes = findParallelSides(drawing, sideIndex);
+  const rotatableIndexes = listRotatableSides(request);
+  const rotatableGroups = rotatableIndexes.map((index) => [index]);
+
+  function* overwriteEachSide(indexes: number[]): Candidates {
+    for (const index of indexes.slice(0, MAX_OVERWRITE_ATTEMPT_COUNT)) {
+      yield solveOutline(request, scaleSides(request), {
+        resizableIndexes: [index, ...untypedIndexes],
+        rotatableGroups,
+      });
+    }
+  }
+
+  const typedSlantIndexes = typedIndexes.filter((index) => rotatableIndexes.includes(index));
+  yield solveOutline(request, scaleSides(request), {
+    resizableIndexes: untypedIndexes,
+    approximateIndexes: typedSlantIndexes.slice(0, 1),
+    rotatableGroups,
+  });
+  yield* overwriteEachSide(typedSlantIndexes);
+  for (const index of typedIndexes) {
+    if (parallelIndexes.includes(index)) yield shiftVerticesBetween(request, index);
+  }
+  yield* overwriteEachSide(typedIndexes.filter((index) => !rotatableIndexes.includes(index)));
+  yield solveOutline(request, scaleSides(request, parallelIndexes), {
+    resizableIndexes: untypedIndexes,
+    rotatableGroups,
+  });
+}
+
+/** Returns the first valid candidate that keeps the slants' quadrants, or else the first valid one. */
+function selectCandidate(drawing: Drawing, candidates: Candidates): Vertex[] | null {
+  const isAlreadyInvalid = validatePolygon(drawing.vertices) !== null;
+  let fallback: Vertex[] | null = null;
+  for (const vertices of candidates) {
+    if (!vertices || (!isAlreadyInvalid && validatePolygon(vertices) !== null)) continue;
+    if (keepsSlantQuadrants(drawing, vertices)) return vertices;
+    fallback ??= vertices;
+  }
+  return fallback;
+}
+
+function buildChange({ drawing, sideIndex }: ResizeRequest, vertices: Vertex[]): SideLengthChange {
+  const otherIndexes = listFollowingSides(drawing, sideIndex).sort((left, right) => left - right);
+  const resizedSideIndexes = otherIndexes.filter((index) =>
+    isSideResized(drawing, vertices, index),
+  );
+  const rotatedSideIndexes = otherIndexes.filter(
     (index) =>
       !areParallel(getSideDirection(drawing, index), getSideDirection({ vertices }, index)),
   );
+
+  // A slanted side's true length is rarely a round number, so its typed length is approximate.
+  const slantedIndexes = findSlantedSides(drawing);
+  const isWithinTolerance = (index: number) =>
+    slantedIndexes.includes(index) &&
+    Math.abs(getSideLength({ vertices }, index) - getSideLength(drawing, index)) <=
+      MEASUREMENT_TOLERANCE_MM;
+  const overwrittenSideIndexes = resizedSideIndexes.filter(
+    (index) => isSideTyped(drawing, index) && !isWithinTolerance(index),
+  );
   const keptSideIndexes = drawing.typedSideIndexes.filter(
-    (index) => index !== sideIndex && !resizedSideIndexes.includes(index),
+    (index) => index !== sideIndex && !overwrittenSideIndexes.includes(index),
   );
   return {
     drawing: {
@@ -88,14 +175,12 @@ function describeChange(
       isClosed: drawing.isClosed || sideIndex === vertices.length - 1,
     },
     resizedSideIndexes,
-    turnedSideIndex: turnedSideIndex ?? null,
-    overwrittenSideIndexes: resizedSideIndexes.filter((index) =>
-      drawing.typedSideIndexes.includes(index),
-    ),
+    rotatedSideIndexes,
+    overwrittenSideIndexes,
   };
 }
 
-/** Gives a side an exact length. Returns null when every way would make a valid outline invalid. */
+/** Gives a side an exact length. Returns null when every candidate would make a valid outline invalid. */
 export function setSideLength(
   drawing: Drawing,
   sideIndex: number,
@@ -104,11 +189,8 @@ export function setSideLength(
   // A side between coincident vertices has no direction to extend in.
   if (getSideLength(drawing, sideIndex) === 0) return null;
   const request = { drawing, sideIndex, lengthMm };
-  const isAlreadyInvalid = validatePolygon(drawing.vertices) !== null;
-  for (const vertices of generateCandidates(request)) {
-    if (vertices && (isAlreadyInvalid || validatePolygon(vertices) === null)) {
-      return describeChange(request, vertices);
-    }
-  }
-  return null;
+  const vertices =
+    selectCandidate(drawing, generatePreservingCandidates(request)) ??
+    selectCandidate(drawing, generateOverwritingCandidates(request));
+  return vertices && buildChange(request, vertices);
 }

@@ -6,7 +6,7 @@ import { roundVertex } from './edits';
 import type { Viewport } from './viewport';
 
 const MIN_GRID_SPACING_PX = 13;
-/** Less than the grid spacing, so that the grid line beside a neighbour stays reachable. */
+/** Less than the grid spacing, so that the grid line beside a neighbour can still be selected. */
 const ALIGNMENT_DISTANCE_PX = 9;
 
 const METRIC_STEPS_MM = [10, 100, 1000, 10_000, 100_000].flatMap((mm) => [mm, 2 * mm, 5 * mm]);

@@ -11,6 +11,11 @@ export interface Size {
   heightPx: number;
 }
 
+/** An axis-aligned rectangle on screen. */
+export interface Box extends Size {
+  center: ScreenPoint;
+}
+
 /** Margins in pixels. */
 export interface Insets {
   top: number;
@@ -97,5 +102,12 @@ export function isPointVisible(point: ScreenPoint, size: Size, marginPx = 0): bo
     point.yPx >= -marginPx &&
     point.xPx <= size.widthPx + marginPx &&
     point.yPx <= size.heightPx + marginPx
+  );
+}
+
+export function areBoxesOverlapping(first: Box, second: Box): boolean {
+  return (
+    2 * Math.abs(first.center.xPx - second.center.xPx) < first.widthPx + second.widthPx &&
+    2 * Math.abs(first.center.yPx - second.center.yPx) < first.heightPx + second.heightPx
   );
 }

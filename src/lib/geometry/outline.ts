@@ -9,7 +9,7 @@ export interface Bounds {
   heightMm: number;
 }
 
-export interface Edge {
+interface Edge {
   start: Vertex;
   end: Vertex;
 }

@@ -9,11 +9,11 @@ import { calculateDistance } from './outline';
 export type PolygonProblem = 'tooFewVertices' | 'tooManyVertices' | 'edgeTooLong' | 'edgesCross';
 
 /** A slanted edge typed at the maximum length can exceed it once its vertices are rounded. */
-const LENGTH_TOLERANCE_MM = 0.001;
+const MAX_LENGTH_EXCESS_MM = 0.001;
 
 function isEdgeTooLong(start: Vertex, sideIndex: number, vertices: readonly Vertex[]): boolean {
   const lengthMm = calculateDistance(start, getCyclicItem(vertices, sideIndex + 1));
-  return lengthMm > MAX_LENGTH_MM + LENGTH_TOLERANCE_MM;
+  return lengthMm > MAX_LENGTH_MM + MAX_LENGTH_EXCESS_MM;
 }
 
 /** An outline of zero area always has overlapping edges, and is reported as `edgesCross`. */

@@ -1,4 +1,10 @@
-import { toScreenPoint, type ScreenPoint, type Size, type Viewport } from '@/lib/drawing/viewport';
+import {
+  areBoxesOverlapping,
+  toScreenPoint,
+  type Box,
+  type ScreenPoint,
+  type Viewport,
+} from '@/lib/drawing/viewport';
 import { getCyclicItem } from '@/lib/geometry/cyclic';
 import {
   calculateEdgeLength,
@@ -44,23 +50,15 @@ export function estimateLabelWidth(text: string): number {
   );
 }
 
-function calculateRotatedSize({ text, angleDeg }: PositionedDimension): Size {
+function calculateBoundingBox({ text, center, angleDeg }: PositionedDimension): Box {
   const cosine = Math.abs(Math.cos((angleDeg * Math.PI) / 180));
   const sine = Math.abs(Math.sin((angleDeg * Math.PI) / 180));
   const widthPx = estimateLabelWidth(text);
   return {
+    center,
     widthPx: widthPx * cosine + LABEL_HEIGHT_PX * sine,
     heightPx: widthPx * sine + LABEL_HEIGHT_PX * cosine,
   };
-}
-
-function areOverlapping(first: PositionedDimension, second: PositionedDimension): boolean {
-  const firstSize = calculateRotatedSize(first);
-  const secondSize = calculateRotatedSize(second);
-  return (
-    Math.abs(first.center.xPx - second.center.xPx) * 2 < firstSize.widthPx + secondSize.widthPx &&
-    Math.abs(first.center.yPx - second.center.yPx) * 2 < firstSize.heightPx + secondSize.heightPx
-  );
 }
 
 /** Positions each label outside its side and parallel to it. `thicknessesMm` is indexed by side. */
@@ -106,7 +104,11 @@ export function selectFittingDimensions(
   const selected = candidates.filter(({ isActive }) => isActive);
   for (const dimension of candidates) {
     if (dimension.isActive || !fitsEdge(dimension)) continue;
-    if (!selected.some((other) => areOverlapping(dimension, other))) selected.push(dimension);
+    const box = calculateBoundingBox(dimension);
+    const isOverlapping = selected.some((other) =>
+      areBoxesOverlapping(box, calculateBoundingBox(other)),
+    );
+    if (!isOverlapping) selected.push(dimension);
   }
   return selected;
 }

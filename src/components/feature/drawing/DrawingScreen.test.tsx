@@ -6,7 +6,13 @@ import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-han
 import * as screenFrame from '@/components/shared/Screen';
 import * as touchable from '@/components/ui/Touchable';
 import { buildProject } from '@dev/testing/builders';
-import { advanceTime, pressButton, renderProject, selectOption } from '@dev/testing/renderApp';
+import {
+  advanceTime,
+  fillFields,
+  pressButton,
+  renderProject,
+  selectOption,
+} from '@dev/testing/renderApp';
 
 /** On this canvas a blank drawing shows 50 pixels per metre. */
 const CANVAS_LAYOUT = { x: 0, y: 0, width: 400, height: 620 };
@@ -14,6 +20,8 @@ const CANVAS_LAYOUT = { x: 0, y: 0, width: 400, height: 620 };
 const OUTLINES_M = {
   lShape: [[0, 0], [6, 0], [6, 2], [4, 2], [4, 4], [0, 4]],
   crossed: [[0, 0], [4, 4], [4, 0], [0, 2]],
+  cutCorner: [[0, 0], [4, 0], [5, 1], [5, 4], [0, 4]],
+  irregular: [[0, 0], [5, 1], [4, 5], [1, 3]],
   line: [[0, 0], [4, 0]],
 };
 
@@ -190,5 +198,34 @@ describe('with buttons only', () => {
     await pressButton('Shapes');
     await pressButton('T-shape');
     expect(getArea()).toHaveTextContent('16.00 sq m');
+  });
+});
+
+describe('typing the lengths of a sketch with slanted sides', () => {
+  /** Leaves the last length in the field. */
+  async function typeLengths(pointsM, lengthTexts) {
+    await drawOutline([...pointsM, pointsM[0]]);
+    await pressButton('Type side lengths');
+    for (const [sideIndex, text] of lengthTexts.entries()) {
+      if (sideIndex > 0) await pressButton('Next');
+      await fillFields({ [`Side ${'ABCDE'[sideIndex]} length`]: text });
+    }
+  }
+
+  test('gives the true area of a room with a cut corner', async () => {
+    await typeLengths(OUTLINES_M.cutCorner, ['6', '4.243', '4', '9', '7']);
+    await pressButton('Finish');
+    expect(getArea()).toHaveTextContent('58.50 sq m');
+  });
+
+  test('names the side whose angle will change', async () => {
+    await typeLengths(OUTLINES_M.cutCorner, ['6', '5', '3', '9']);
+    expect(screen.getByText('Sides B, E change to fit')).toBeVisible();
+  });
+
+  test('withholds "Finish" when the lengths do not determine the shape', async () => {
+    await typeLengths(OUTLINES_M.irregular, ['5', '3', '3', '3']);
+    expect(screen.queryByRole('button', { name: 'Finish' })).toBeNull();
+    expect(screen.getByText(/the area depends on the angles you drew/)).toBeVisible();
   });
 });

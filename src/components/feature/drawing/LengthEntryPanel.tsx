@@ -12,6 +12,7 @@ import { useActiveDialog } from '@/hooks/app/useOverlays';
 import type { DrawingEditor } from '@/hooks/drawing/useDrawingEditor';
 import { useLengthActions } from '@/hooks/drawing/useLengthActions';
 import type { LengthFieldHandle } from '@/hooks/forms/useRectangleFocus';
+import { dependsOnSketchedAngle } from '@/lib/drawing/determinacy';
 import type { LengthEntry } from '@/lib/drawing/editorState';
 import { getSideLength } from '@/lib/drawing/edits';
 import {
@@ -54,7 +55,11 @@ export function LengthEntryPanel({ editor, entry, displayUnit }: LengthEntryPane
   }, [isDialogOpen, sideIndex]);
 
   const outcome = evaluateLengthEntry(drawing, entry, unit, locale);
-  const isLastSide = findNextSide(outcome.change?.drawing ?? drawing, sideIndex) === null;
+  const previewDrawing = outcome.change?.drawing ?? drawing;
+  const getAdvanceLabel = () => {
+    if (findNextSide(previewDrawing, sideIndex) !== null) return t('common:actions.next');
+    return dependsOnSketchedAngle(previewDrawing) ? t('entry.closeUnfinished') : t('entry.finish');
+  };
   const currentInput = createLengthInput(getSideLength(drawing, sideIndex), unit, locale);
   const changeInput = (input: LengthInput) => editor.dispatch((state) => typeLength(state, input));
   const buttonProps = {
@@ -88,11 +93,7 @@ export function LengthEntryPanel({ editor, entry, displayUnit }: LengthEntryPane
                 variant="secondary"
                 onPress={setLength}
               />
-              <Button
-                {...buttonProps}
-                label={isLastSide ? t('entry.finish') : t('common:actions.next')}
-                onPress={advanceSide}
-              />
+              <Button {...buttonProps} label={getAdvanceLabel()} onPress={advanceSide} />
             </View>
           }
         />

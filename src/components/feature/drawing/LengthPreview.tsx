@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { useFormatter } from '@/hooks/app/useAppContext';
 import { useAnnouncement } from '@/hooks/app/useAnnouncement';
+import { dependsOnSketchedAngle, findUndeterminedSide } from '@/lib/drawing/determinacy';
 import type { EntryOutcome } from '@/lib/drawing/lengthEntry';
 import { describeCurrentLength, describeSideChange } from '@/lib/drawing/lengthMessages';
 import { convertArea } from '@/lib/estimate/figures';
@@ -31,7 +32,10 @@ export function LengthPreview({
 }: LengthPreviewProps) {
   const { t } = useTranslation('drawing');
   const formatter = useFormatter();
-  const { vertices } = outcome.change?.drawing ?? drawing;
+  const previewDrawing = outcome.change?.drawing ?? drawing;
+  const { vertices } = previewDrawing;
+  const isAmbiguous =
+    findUndeterminedSide(previewDrawing, 0) === null && dependsOnSketchedAngle(previewDrawing);
   const isRefused = outcome.status === 'refused';
 
   function getMessage(): string {
@@ -53,6 +57,11 @@ export function LengthPreview({
       {validatePolygon(vertices) === null && (
         <AppText variant="label" className="font-title">
           {formatter.formatArea(convertArea(calculateNetArea(vertices), displayUnit), displayUnit)}
+        </AppText>
+      )}
+      {isAmbiguous && (
+        <AppText variant="small" tone="muted" className="w-full">
+          {t('entry.sketchedAngles')}
         </AppText>
       )}
     </View>

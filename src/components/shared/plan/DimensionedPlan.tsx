@@ -1,6 +1,7 @@
 import { G, Path, Text } from 'react-native-svg';
 
 import { usePalette } from '@/hooks/app/usePalette';
+import { createOutlinePath } from '@/lib/drawing/canvasPaths';
 import { fitViewport, toScreenPoint, type Size, type Viewport } from '@/lib/drawing/viewport';
 import { calculateBounds, findLabelPoint, getEdge } from '@/lib/geometry/outline';
 import { calculateWallPolygons } from '@/lib/geometry/wallPolygons';
@@ -15,7 +16,7 @@ import { FONT_FAMILIES } from '@/theme/tokens';
 import type { Vertex, WallSide } from '@/types/room.types';
 
 import { DimensionLabel } from './DimensionLabel';
-import { createOutlinePath, PlanShape } from './PlanShape';
+import { PlanShape } from './PlanShape';
 
 const UNLABELLED_MARGIN_PX = 14;
 const CAPTION_CHARACTER_WIDTH_PX = 11;

@@ -1,18 +1,10 @@
 import { G, Path } from 'react-native-svg';
 
 import { usePalette } from '@/hooks/app/usePalette';
-import { toScreenPoint, type Viewport } from '@/lib/drawing/viewport';
+import { createOutlinePath } from '@/lib/drawing/canvasPaths';
+import type { Viewport } from '@/lib/drawing/viewport';
 import { calculateWallPolygons } from '@/lib/geometry/wallPolygons';
 import type { Vertex, WallSide } from '@/types/room.types';
-
-/** Returns SVG path data for the closed outline through `vertices`. */
-export function createOutlinePath(vertices: readonly Vertex[], viewport: Viewport): string {
-  const points = vertices.map((vertex) => {
-    const { xPx, yPx } = toScreenPoint(viewport, vertex);
-    return `${xPx.toFixed(1)} ${yPx.toFixed(1)}`;
-  });
-  return points.length === 0 ? '' : `M${points.join('L')}Z`;
-}
 
 interface PlanShapeProps {
   vertices: readonly Vertex[];

@@ -10,7 +10,7 @@ import { PlanShape } from './PlanShape';
 import { PlanSurface } from './PlanSurface';
 
 const MAX_DRAWN_ROOM_COUNT = 5;
-const LABEL_MARGIN_PX = 12;
+const COUNT_LABEL_INSET_PX = 12;
 
 /** A project's first rooms side by side, at one scale. `rooms` is null while they load. */
 export function RoomStrip({
@@ -27,7 +27,7 @@ export function RoomStrip({
   const omittedCount = rooms.length - outlines.length;
   const omittedLabel = t('plan.moreRooms', { count: omittedCount });
   const labelWidthPx = estimateLabelWidth(omittedLabel);
-  const reservedWidthPx = omittedCount > 0 ? labelWidthPx + LABEL_MARGIN_PX : 0;
+  const reservedWidthPx = omittedCount > 0 ? labelWidthPx + COUNT_LABEL_INSET_PX : 0;
 
   return (
     <PlanSurface className={className}>
@@ -41,7 +41,7 @@ export function RoomStrip({
           {omittedCount > 0 && (
             <DimensionLabel
               text={omittedLabel}
-              center={{ xPx: widthPx - LABEL_MARGIN_PX - labelWidthPx / 2, yPx: heightPx / 2 }}
+              center={{ xPx: widthPx - COUNT_LABEL_INSET_PX - labelWidthPx / 2, yPx: heightPx / 2 }}
             />
           )}
           {rooms.length === 0 && (
