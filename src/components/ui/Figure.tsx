@@ -4,7 +4,7 @@ import { AppText, type Tone } from './AppText';
 const SIZE_STEPS = {
   large: [
     { maxLength: 10, className: 'text-4xl' },
-    { maxLength: 13, className: 'text-2xl' },
+    { maxLength: 12, className: 'text-2xl' },
     { maxLength: 18, className: 'text-xl' },
   ],
   medium: [

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { Pressable, StyleSheet } from 'react-native';
+import { Pressable, StyleSheet, type LayoutChangeEvent } from 'react-native';
 import Animated, { FadeIn, FadeOut } from 'react-native-reanimated';
 
 import { useAnnouncement } from '@/hooks/app/useAnnouncement';
@@ -10,12 +10,20 @@ interface OverlayProps {
   label: string;
   /** Hides the overlay from screen readers while another one covers it. */
   isHidden?: boolean;
+  onLayout?: (event: LayoutChangeEvent) => void;
   onDismiss: () => void;
   children: ReactNode;
 }
 
 /** The full-screen modal layer of sheets and dialogs. A tap on its scrim calls `onDismiss`. */
-export function Overlay({ role, label, isHidden = false, onDismiss, children }: OverlayProps) {
+export function Overlay({
+  role,
+  label,
+  isHidden = false,
+  onLayout,
+  onDismiss,
+  children,
+}: OverlayProps) {
   useAnnouncement(label);
   return (
     <Animated.View
@@ -25,6 +33,7 @@ export function Overlay({ role, label, isHidden = false, onDismiss, children }: 
       accessibilityViewIsModal={!isHidden}
       aria-hidden={isHidden}
       onAccessibilityEscape={onDismiss}
+      onLayout={onLayout}
       entering={FadeIn.duration(TRANSITION_MS)}
       exiting={FadeOut.duration(TRANSITION_MS)}
       style={StyleSheet.absoluteFill}

@@ -2,7 +2,7 @@ import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
 import { useTranslation } from 'react-i18next';
 
-import { useIsNarrowScreen } from '@/hooks/app/useDevice';
+import { useIsNarrowScreen } from '@/hooks/app/useScreenSize';
 
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';

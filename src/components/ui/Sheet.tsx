@@ -17,7 +17,9 @@ import { Overlay } from './Overlay';
 import { SheetBackground, SheetContext, SheetFooter, SheetHeader } from './SheetParts';
 
 const ANIMATION_CONFIG = { duration: 220, easing: Easing.out(Easing.cubic) };
-const FULL_HEIGHT_SNAP_POINTS = ['100%'];
+/** Below 100, because the library does not move a sheet to position 0 when its container resizes. */
+const MAX_HEIGHT_PCT = 99;
+const FULL_HEIGHT_SNAP_POINTS = [`${MAX_HEIGHT_PCT}%`];
 
 interface SheetProps {
   title: string;
@@ -47,6 +49,7 @@ export function Sheet({
   const isCovered = useSheetRegistration(isScreenFocused);
   const { confirmDiscard } = useFeedback();
   const { paddingTop, paddingBottom } = useSafePadding();
+  const { size: overlaySize, onLayout: onOverlayLayout } = useLayoutSize();
   const { size: footerSize, onLayout: onFooterLayout } = useLayoutSize();
   const bottomSpacePx = content.footer && footerSize ? footerSize.heightPx : paddingBottom;
   const scrollRef = useRef<BottomSheetScrollViewMethods>(null);
@@ -64,13 +67,24 @@ export function Sheet({
   useEffect(() => Keyboard.dismiss(), []);
 
   return (
-    <Overlay role="dialog" label={content.title} isHidden={isCovered} onDismiss={requestClose}>
+    <Overlay
+      role="dialog"
+      label={content.title}
+      isHidden={isCovered}
+      onLayout={onOverlayLayout}
+      onDismiss={requestClose}
+    >
       <SheetContext value={{ ...content, isOpen, onFooterLayout, requestClose }}>
         <BottomSheet
           accessible={false}
           accessibilityRole={null}
           accessibilityLabel={null}
-          topInset={paddingTop + 8}
+          topInset={paddingTop}
+          maxDynamicContentSize={
+            overlaySize
+              ? Math.floor(((overlaySize.heightPx - paddingTop) * MAX_HEIGHT_PCT) / 100)
+              : undefined
+          }
           snapPoints={isFullHeight ? FULL_HEIGHT_SNAP_POINTS : undefined}
           enableDynamicSizing={!isFullHeight}
           enablePanDownToClose={!hasUnsavedChanges}
