@@ -10,11 +10,13 @@ const LONG_AREA_LENGTH = 9;
 const BAR_GAP_PCT = 1;
 const MIN_SEGMENT_PCT = 2;
 
-const BASIS_DESCRIPTIONS: Record<SharePayload['project']['areaBasis'], string> = {
-  net: 'the floor inside the walls',
-  gross: 'the floor plus its walls',
-  loaded: 'the floor and its walls, plus a share of common areas',
-};
+function describeBasis({ areaBasis, loadFactorPct }: SharePayload['project']): string {
+  return {
+    net: '(usable, carpet) is the floor inside the walls',
+    gross: '(built-up) is the floor plus its walls',
+    loaded: `(super built-up, rentable) is the gross area plus ${loadFactorPct}% for common areas`,
+  }[areaBasis];
+}
 
 function createHeadline({ cost, basisArea, areaUnit, basisLabel }: ShareSummary) {
   if (cost !== null) return { label: 'Estimated cost', figure: cost, unit: null };
@@ -65,7 +67,7 @@ export function renderEstimatePage(
     hasPrices: summary.cost !== null,
     totalsNotes: createTotalsNotes(summary),
     barSegments: layOutBarSegments(summary.wasteFraction),
-    basisDescription: BASIS_DESCRIPTIONS[project.areaBasis],
+    basisDescription: describeBasis(project),
     rooms: summary.rooms.map((room) => ({
       ...room,
       sides: room.sideLengths.map(parseSideLength),
