@@ -54,6 +54,9 @@ describeDevices((captureScreen) => {
       ]),
     );
     await captureScreen(page, 'project-no-price');
+    await tapButton(page, 'Add walls');
+    await captureScreen(page, 'project-add-walls');
+    await tapButton(page, 'Close');
     await tapButton(page, 'Add price');
     await captureScreen(page, 'project-price');
   });

@@ -6,6 +6,7 @@ import type { Project, ProjectContents, ProjectFields, ShareState } from '@/type
 import {
   getProject,
   loadProject,
+  markLinkOutdated,
   markUpdated,
   setProject,
   type ProjectActionContext,
@@ -41,6 +42,23 @@ export function createProjectActions(context: ProjectActionContext) {
       } finally {
         state.setState({ projects, roomLists });
       }
+    });
+  }
+
+  /** `update` keeps the order of the rooms, and the identity of those that it does not change. */
+  function updateContents(
+    projectId: string,
+    update: (contents: ProjectContents) => ProjectContents,
+  ) {
+    return enqueueTask(async () => {
+      const current = await loadProject(context, projectId);
+      const { rooms, ...updated } = update(current);
+      const project = markUpdated(updated.project);
+      const changedRooms = rooms.filter((room, roomIndex) => room !== current.rooms[roomIndex]);
+      await markLinkOutdated(context, current.project);
+      await service.writeProject(project, changedRooms);
+      await estimates.prepareEstimate({ project, rooms });
+      setProject(context, project, { rooms, unreadableRooms: current.unreadableRooms });
     });
   }
 
@@ -80,17 +98,9 @@ export function createProjectActions(context: ProjectActionContext) {
     setShareState: (projectId: string, shareState: ShareState) =>
       enqueueTask(async () => writeProject({ ...getProject(context, projectId), ...shareState })),
 
+    updateContents,
     resolvePriceUnits: (projectId: string, resolution: PriceResolution) =>
-      enqueueTask(async () => {
-        const current = await loadProject(context, projectId);
-        const resolved = resolvePriceUnits(current, resolution);
-        const project = markUpdated(resolved.project);
-        const { rooms } = resolved;
-        const changedRooms = rooms.filter((room, roomIndex) => room !== current.rooms[roomIndex]);
-        await service.writeProject(project, changedRooms);
-        await estimates.prepareEstimate({ project, rooms });
-        setProject(context, project, { rooms, unreadableRooms: current.unreadableRooms });
-      }),
+      updateContents(projectId, (contents) => resolvePriceUnits(contents, resolution)),
 
     /** Also removes an unreadable project. */
     deleteProject: (projectId: string) =>

@@ -1,6 +1,7 @@
 import type { StoreApi } from 'zustand/vanilla';
 
 import type { EstimateCache } from '@/lib/estimate/estimateCache';
+import { getShareStatus } from '@/lib/projects/shareStatus';
 import type { EnqueueTask } from '@/lib/taskQueue';
 import type { ProjectService, RoomList } from '@/services/project.service';
 import type { Project } from '@/types/project.types';
@@ -63,4 +64,9 @@ export async function loadProject(
 export function markUpdated(project: Project): Project {
   const earliestTime = project.sharedAt === null ? 0 : Date.parse(project.sharedAt) + 1;
   return { ...project, updatedAt: new Date(Math.max(Date.now(), earliestTime)).toISOString() };
+}
+
+/** Runs before a room is written, so that an interruption cannot leave its link marked current. */
+export async function markLinkOutdated({ service }: ProjectActionContext, project: Project) {
+  if (getShareStatus(project) === 'shared') await service.writeProject(markUpdated(project));
 }

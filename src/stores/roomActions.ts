@@ -1,10 +1,10 @@
-import { getShareStatus } from '@/lib/projects/shareStatus';
 import type { RoomList } from '@/services/project.service';
 import type { Project } from '@/types/project.types';
 import type { Room } from '@/types/room.types';
 
 import {
   loadProject,
+  markLinkOutdated,
   markUpdated,
   readRoomList,
   setProject,
@@ -30,8 +30,7 @@ export function createRoomActions(context: ProjectActionContext) {
   /** Runs `writeRoom`, which makes storage hold `roomList`, and then writes the project. */
   async function changeRoom(current: Project, roomList: RoomList, writeRoom: () => Promise<void>) {
     const project = markUpdated(current);
-    // Marked first, so that an interruption cannot leave a changed room behind a current link.
-    if (getShareStatus(current) === 'shared') await service.writeProject(project);
+    await markLinkOutdated(context, current);
     await writeRoom();
     try {
       await writeRoomOrder(project, roomList);

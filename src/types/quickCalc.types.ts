@@ -1,5 +1,6 @@
 import * as z from 'zod';
 
+import { currencySchema } from './currency.types';
 import { bufferPctSchema, decimalStringSchema, lengthMmSchema, unitSchema } from './value.types';
 
 /** The quick calculator's last inputs. A blank or invalid field is null. */
@@ -9,6 +10,8 @@ export const quickCalcSchema = z.object({
   displayUnit: unitSchema.nullable(),
   lengthMm: lengthMmSchema.nullable(),
   widthMm: lengthMmSchema.nullable(),
+  /** Null while the currency follows the default in the settings. */
+  currency: currencySchema.nullable(),
   price: decimalStringSchema.nullable(),
   priceUnit: unitSchema,
   bufferPct: bufferPctSchema.nullable(),

@@ -7,7 +7,7 @@ import { Panel } from '@/components/ui/Panel';
 import { Tag } from '@/components/ui/Tag';
 import { Touchable } from '@/components/ui/Touchable';
 import { useFormatter } from '@/hooks/app/useAppContext';
-import { useIsNarrowScreen } from '@/hooks/app/useDevice';
+import { useIsNarrowScreen } from '@/hooks/app/useScreenSize';
 import { calculateRoomEstimate, hasRoomPrice } from '@/lib/estimate/estimate';
 import { convertArea } from '@/lib/estimate/figures';
 import type { Pricing } from '@/types/project.types';

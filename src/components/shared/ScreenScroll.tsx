@@ -1,4 +1,4 @@
-import { useRef, type ReactNode } from 'react';
+import { useLayoutEffect, useRef, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 
 import { mergeClassNames } from '@/components/ui/mergeClassNames';
@@ -7,14 +7,17 @@ import { FocusedFieldContext, useFieldScrolling } from '@/hooks/app/useFieldScro
 interface ScreenScrollProps {
   /** Stays in place above the scrolling content. */
   fixedHeader?: ReactNode;
+  /** A new value scrolls back to the top. */
+  contentId?: string;
   className?: string;
   children: ReactNode;
 }
 
 /** The scrolling body of a screen, with gutters. Keeps the focused field in view. */
-export function ScreenScroll({ fixedHeader, className, children }: ScreenScrollProps) {
+export function ScreenScroll({ fixedHeader, contentId, className, children }: ScreenScrollProps) {
   const scrollRef = useRef<ScrollView>(null);
-  const { contentRef, scrollProps, setFocusedField } = useFieldScrolling(scrollRef);
+  const { contentRef, scrollProps, setFocusedField, scrollToTop } = useFieldScrolling(scrollRef);
+  useLayoutEffect(scrollToTop, [contentId, scrollToTop]);
   return (
     <>
       {!!fixedHeader && <View className="px-4 pb-2">{fixedHeader}</View>}

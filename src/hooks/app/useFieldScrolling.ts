@@ -41,6 +41,11 @@ export function useFieldScrolling(scrollRef: RefObject<Scrollable | null>, obscu
     [revealFocusedField],
   );
 
+  const scrollToTop = useCallback(() => {
+    viewportRef.current.offsetPx = 0;
+    scrollRef.current?.scrollTo({ y: 0, animated: false });
+  }, [scrollRef]);
+
   const scrollProps = {
     keyboardShouldPersistTaps: 'handled',
     onContentSizeChange: revealFocusedField,
@@ -53,5 +58,5 @@ export function useFieldScrolling(scrollRef: RefObject<Scrollable | null>, obscu
     },
   } as const;
 
-  return { contentRef, scrollProps, setFocusedField };
+  return { contentRef, scrollProps, setFocusedField, scrollToTop };
 }

@@ -79,7 +79,7 @@ export function useCalculator() {
     values,
     isSubmitted,
     displayUnit: values.displayUnit ?? values.inputUnit,
-    currency: settings.defaultCurrency,
+    currency: values.currency ?? settings.defaultCurrency,
     /** Null while an input is incomplete or invalid. */
     result: calculation && {
       pricing: calculation.project,

@@ -1,7 +1,8 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useAnnouncement } from '@/hooks/app/useAnnouncement';
 import { useFormatter } from '@/hooks/app/useAppContext';
-import { useFeedback } from '@/hooks/app/useFeedback';
 import { applySpaceType } from '@/lib/rooms/roomDraft';
 import type { ProjectContents } from '@/types/project.types';
 import type { Room } from '@/types/room.types';
@@ -26,8 +27,11 @@ export function useEditorCommands(
 ) {
   const { t } = useTranslation('projects');
   const { locale } = useFormatter();
-  const { postToast } = useFeedback();
+  const [addedLabel, setAddedLabel] = useState<string | null>(null);
   const { deleteRoom } = useRoomActions(contents);
+  const isUntouchedNextRoom = addedLabel !== null && !editor.hasUnsavedChanges;
+  const addedNotice = isUntouchedNextRoom ? t('added', { name: addedLabel }) : undefined;
+  useAnnouncement(addedNotice);
 
   function showInvalidPanel() {
     const panel = findInvalidPanel(editor);
@@ -35,12 +39,18 @@ export function useEditorCommands(
   }
 
   function startNextRoom(savedRoom: Room) {
-    postToast({ message: t('added', { name: savedRoom.label }) });
+    setAddedLabel(savedRoom.label);
     editor.startNextRoom(savedRoom);
   }
 
   return {
-    saveAndClose: () => editor.submitDraft(navigation.closeEditor, showInvalidPanel),
+    /** Confirms the room before this one, until the user starts on this one. */
+    addedNotice,
+
+    saveAndClose: async () => {
+      if (isUntouchedNextRoom) navigation.closeEditor();
+      else await editor.submitDraft(navigation.closeEditor, showInvalidPanel);
+    },
     saveAndAddAnother: () => editor.submitDraft(startNextRoom, showInvalidPanel),
 
     deleteAndClose: async () => {

@@ -3,8 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { useServices, useStores } from '@/hooks/app/useAppContext';
 import { useFeedback } from '@/hooks/app/useFeedback';
 import { createUniqueRoomLabel } from '@/lib/rooms/roomLabel';
+import { fillMissingWalls } from '@/lib/rooms/wallEdits';
 import type { ProjectContents } from '@/types/project.types';
-import type { Room } from '@/types/room.types';
+import type { Room, WallSide } from '@/types/room.types';
 
 /** No action rejects: a failed write is offered again, and otherwise resolves to false. */
 export function useRoomActions({ project, rooms }: ProjectContents) {
@@ -47,6 +48,13 @@ export function useRoomActions({ project, rooms }: ProjectContents) {
     removeUnreadableRoom: removeRoom,
     moveRoom: (room: Room, targetIndex: number) =>
       runWrite(() => store.moveRoom(project.id, room.id, targetIndex)),
+    addMissingWalls: (wall: Omit<WallSide, 'sideIndex'>) =>
+      runWrite(() =>
+        store.updateContents(project.id, (current) => ({
+          project: current.project,
+          rooms: current.rooms.map((room) => fillMissingWalls(room, wall)),
+        })),
+      ),
     reloadRooms: () => store.reloadRooms(project.id),
   };
 }

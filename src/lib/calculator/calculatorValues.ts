@@ -11,6 +11,7 @@ import type { RoomFields } from '@/lib/projects/projectFactory';
 import { parseRectangleInput } from '@/lib/rooms/rectangle';
 import { createNumberedRoomLabel } from '@/lib/rooms/roomLabel';
 import { createDefaultProjectFields } from '@/lib/settings/defaultSettings';
+import { currencySchema } from '@/types/currency.types';
 import { lengthInputSchema, numberInputSchema } from '@/types/input.types';
 import type { DeviceLocale } from '@/types/locale.types';
 import type { ProjectFields } from '@/types/project.types';
@@ -24,6 +25,7 @@ export const calculatorValuesSchema = z.object({
   displayUnit: unitSchema.nullable(),
   length: lengthInputSchema,
   width: lengthInputSchema,
+  currency: currencySchema.nullable(),
   price: numberInputSchema,
   priceUnit: unitSchema,
   buffer: numberInputSchema,
@@ -42,12 +44,14 @@ export function createCalculatorValues(
   locale: DeviceLocale,
 ): CalculatorValues {
   const inputUnit = stored?.unit ?? settings.defaultUnit;
+  const currency = stored?.currency ?? null;
   return {
     inputUnit,
     displayUnit: stored?.displayUnit ?? null,
     length: createLengthInput(stored?.lengthMm ?? null, inputUnit, locale),
     width: createLengthInput(stored?.widthMm ?? null, inputUnit, locale),
-    price: createPriceInput(stored?.price ?? null, settings.defaultCurrency, locale),
+    currency,
+    price: createPriceInput(stored?.price ?? null, currency ?? settings.defaultCurrency, locale),
     priceUnit: stored?.priceUnit ?? inputUnit,
     buffer: createNumberInput(stored?.bufferPct ?? settings.defaultBufferPct, locale),
   };
@@ -59,6 +63,7 @@ export function createQuickCalc(values: CalculatorValues, locale: DeviceLocale):
     displayUnit: values.displayUnit,
     lengthMm: parseLengthInput(values.length, values.inputUnit, locale).value ?? null,
     widthMm: parseLengthInput(values.width, values.inputUnit, locale).value ?? null,
+    currency: values.currency,
     price: parseNumberInput(values.price, 'price', locale).value ?? null,
     priceUnit: values.priceUnit,
     bufferPct: parseNumberOrZero(values.buffer, 'buffer', locale),
@@ -79,6 +84,7 @@ export function parseCalculation(
     project: {
       ...createDefaultProjectFields(settings),
       displayUnit: values.displayUnit ?? values.inputUnit,
+      currency: values.currency ?? settings.defaultCurrency,
       pricePerUnit,
       priceUnit: values.priceUnit,
       bufferPct,

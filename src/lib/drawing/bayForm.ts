@@ -9,7 +9,10 @@ import { getDefaultBaySize, type BaySize } from './templates';
 
 export type BayMeasurement = keyof BaySize;
 
-export const FRONT_TOO_WIDE = 'frontMm must not exceed openingMm';
+/** The issue messages of the form's schema that concern more than one field. */
+export const BAY_PROBLEMS = ['frontTooWide', 'wallTooShort'] as const;
+
+const MIN_REMAINING_WALL_MM = 1;
 
 function mapMeasurements<Value>(
   getValue: (measurement: BayMeasurement) => Value,
@@ -30,11 +33,15 @@ export function createBayFormValues(
   return mapMeasurements((measurement) => createLengthInput(size[measurement], unit, locale));
 }
 
-export function createBayFormSchema(unit: Unit, locale: DeviceLocale) {
+export function createBayFormSchema(unit: Unit, locale: DeviceLocale, wallLengthMm = Infinity) {
   const lengthSchema = lengthInputSchema
     .transform((input) => parseLengthInput(input, unit, locale).value)
     .pipe(z.number());
   return z
     .object(mapMeasurements(() => lengthSchema))
-    .refine((size) => size.frontMm <= size.openingMm, FRONT_TOO_WIDE);
+    .refine((size) => size.frontMm <= size.openingMm, 'frontTooWide')
+    .refine(
+      (size) => size.cornerDistanceMm + size.openingMm <= wallLengthMm - MIN_REMAINING_WALL_MM,
+      'wallTooShort',
+    );
 }

@@ -1,3 +1,4 @@
+import type { Bounds } from '@/lib/geometry/outline';
 import { isImperialUnit, MM_PER_UNIT } from '@/lib/units/units';
 import type { Drawing } from '@/types/drawing.types';
 import type { Unit } from '@/types/value.types';
@@ -59,12 +60,12 @@ function createClosedDrawing(coordinates: Coordinates, scaleMm = 1): Drawing {
   return { ...EMPTY_DRAWING, vertices, isClosed: true };
 }
 
-/** Builds a room with a symmetric bay in the middle of its top wall. */
-export function createBayDrawing(size: BaySize, unit: Unit): Drawing {
+/** Builds a room with a symmetric bay in its top wall. Without `room`, the bay is centred. */
+export function createBayDrawing(size: BaySize, unit: Unit, room?: Bounds): Drawing {
   const { openingMm, frontMm, depthMm, cornerDistanceMm } = size;
   const frontStartMm = cornerDistanceMm + (openingMm - frontMm) / 2;
-  const roomLengthMm = openingMm + 2 * cornerDistanceMm;
-  const roomWidthMm = BAY_ROOM_BASE_LENGTHS * getBaseLength(unit);
+  const roomLengthMm = room?.widthMm ?? openingMm + 2 * cornerDistanceMm;
+  const roomWidthMm = room?.heightMm ?? BAY_ROOM_BASE_LENGTHS * getBaseLength(unit);
   const drawing = createClosedDrawing([
     [0, 0],
     [cornerDistanceMm, 0],

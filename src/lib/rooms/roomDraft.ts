@@ -1,3 +1,4 @@
+import { EMPTY_DRAWING } from '@/lib/drawing/edits';
 import { getOutline } from '@/lib/geometry/outline';
 import { createLengthInput } from '@/lib/input/lengthInput';
 import { createNumberInput, createPriceInput, parseNumberInput } from '@/lib/input/numberInput';
@@ -90,7 +91,7 @@ export function parseRoomDraft(draft: RoomDraft, locale: DeviceLocale): Room | n
 export function createInitialDrawing(draft: RoomDraft, locale: DeviceLocale): Drawing {
   if (draft.polygon) return draft.polygon;
   const rectangle = parseRectangleInput(draft, locale);
-  if (!rectangle) return { vertices: [], walls: [], typedSideIndexes: [], isClosed: false };
+  if (!rectangle) return EMPTY_DRAWING;
   return {
     vertices: [...getOutline(rectangle)],
     walls: draft.rectangleWalls,

@@ -1,6 +1,7 @@
-import { getWall } from '@/lib/geometry/walls';
+import { getOutline } from '@/lib/geometry/outline';
+import { getWall, hasWalls } from '@/lib/geometry/walls';
 import { isImperialUnit } from '@/lib/units/units';
-import type { WallSide, WallType } from '@/types/room.types';
+import type { Room, WallSide, WallType } from '@/types/room.types';
 import type { Unit } from '@/types/value.types';
 
 const USUAL_THICKNESSES_MM: Record<'metric' | 'imperial', Record<WallType, number>> = {
@@ -8,6 +9,10 @@ const USUAL_THICKNESSES_MM: Record<'metric' | 'imperial', Record<WallType, numbe
   // 6 in and 4½ in.
   imperial: { exterior: 152.4, shared: 152.4, interior: 114.3, none: 0 },
 };
+
+export function getUsualThickness(type: WallType, inputUnit: Unit): number {
+  return USUAL_THICKNESSES_MM[isImperialUnit(inputUnit) ? 'imperial' : 'metric'][type];
+}
 
 function updateWalls(
   walls: readonly WallSide[],
@@ -27,8 +32,7 @@ export function setWallType(
   type: WallType,
   inputUnit: Unit,
 ): WallSide[] {
-  const usualThicknessMm =
-    USUAL_THICKNESSES_MM[isImperialUnit(inputUnit) ? 'imperial' : 'metric'][type];
+  const usualThicknessMm = getUsualThickness(type, inputUnit);
   return updateWalls(walls, sideIndexes, (wall) => ({
     ...wall,
     type,
@@ -52,4 +56,14 @@ export function findCommonWall(walls: readonly WallSide[], sideIndexes: readonly
     type: sides.every((side) => side.type === type) ? type : null,
     thicknessMm: sides.every((side) => side.thicknessMm === thicknessMm) ? thicknessMm : null,
   };
+}
+
+export function listRoomsWithoutWalls(rooms: readonly Room[]): Room[] {
+  return rooms.filter(({ walls }) => !hasWalls(walls));
+}
+
+/** Puts `wall` on every side of a room that has no walls. Any other room keeps its identity. */
+export function fillMissingWalls(room: Room, wall: Omit<WallSide, 'sideIndex'>): Room {
+  if (hasWalls(room.walls)) return room;
+  return { ...room, walls: getOutline(room).map((_, sideIndex) => ({ sideIndex, ...wall })) };
 }

@@ -9,7 +9,8 @@ import { WasteBar } from '@/components/shared/totals/WasteBar';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { useFormatter } from '@/hooks/app/useAppContext';
-import { useIsKeyboardVisible, useIsShortScreen } from '@/hooks/app/useDevice';
+import { useIsKeyboardVisible } from '@/hooks/app/useDevice';
+import { useIsShortScreen } from '@/hooks/app/useScreenSize';
 import type { Calculator } from '@/hooks/calculator/useCalculator';
 import { GUTTER_PX } from '@/theme/tokens';
 

@@ -98,6 +98,16 @@ test('keeps the last inputs after a restart', async () => {
   expect(screen.getByTestId('calculator-cost')).toHaveTextContent('$552.00');
 });
 
+test('shows the cost in a chosen currency', async () => {
+  await renderCalculator();
+  await enterMeters('3', '4');
+  await fillFields({ 'Price per sq m': '40' });
+  await pressButton('Currency: USD');
+  await fillFields({ 'Search currencies': 'EUR' });
+  await selectOption('Euro, EUR');
+  expect(screen.getByTestId('calculator-cost')).toHaveTextContent('€528.00');
+});
+
 test('keeps a chosen display unit when the input unit changes', async () => {
   await renderCalculator();
   await pressButton('Show areas in: sq ft');

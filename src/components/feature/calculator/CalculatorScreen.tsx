@@ -4,8 +4,10 @@ import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 
+import { CurrencySheet } from '@/components/shared/CurrencySheet';
 import { DisplayUnitChip, DisplayUnitSheet } from '@/components/shared/DisplayUnitPicker';
 import { BufferField } from '@/components/shared/fields/BufferField';
+import { FieldRow } from '@/components/shared/fields/FieldRow';
 import { NumberField } from '@/components/shared/fields/NumberField';
 import { RectangleFields, RectangleFractionBar } from '@/components/shared/fields/RectangleFields';
 import { UnitControl } from '@/components/shared/fields/UnitControl';
@@ -17,8 +19,10 @@ import { ScreenScroll } from '@/components/shared/ScreenScroll';
 import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
 import type { InputHandle } from '@/components/ui/InputBox';
+import { SelectField } from '@/components/ui/SelectField';
 import { useFormatter } from '@/hooks/app/useAppContext';
-import { useIsKeyboardVisible, useIsNarrowScreen, useIsShortScreen } from '@/hooks/app/useDevice';
+import { useIsKeyboardVisible } from '@/hooks/app/useDevice';
+import { useIsNarrowScreen, useIsShortScreen } from '@/hooks/app/useScreenSize';
 import { useCalculator } from '@/hooks/calculator/useCalculator';
 import { useRectangleFocus } from '@/hooks/forms/useRectangleFocus';
 import { findUnreviewedEntryUnit, resolvePriceEntry } from '@/lib/input/priceInput';
@@ -36,7 +40,7 @@ export function CalculatorScreen() {
   const { values, displayUnit, currency, updateValues } = calculator;
   const focus = useRectangleFocus(values.inputUnit);
   const priceRef = useRef<InputHandle>(null);
-  const [isUnitSheetOpen, setIsUnitSheetOpen] = useState(false);
+  const [sheet, setSheet] = useState<'unit' | 'currency' | null>(null);
   const isKeyboardVisible = useIsKeyboardVisible();
   const isShortScreen = useIsShortScreen();
   const isNarrowScreen = useIsNarrowScreen();
@@ -52,7 +56,7 @@ export function CalculatorScreen() {
         />
       ) : (
         <>
-          <DisplayUnitChip unit={displayUnit} onPress={() => setIsUnitSheetOpen(true)} />
+          <DisplayUnitChip unit={displayUnit} onPress={() => setSheet('unit')} />
           <IconButton icon={RotateCcw} label={t('clear')} onPress={calculator.clearMeasurements} />
         </>
       )}
@@ -102,22 +106,36 @@ export function CalculatorScreen() {
               updateValues(resolvePriceEntry(values, resolution, calculator, locale))
             }
           />
-          <NumberField
-            ref={priceRef}
-            kind="price"
-            label={t('common:fields.price', { unit: getAreaUnit(displayUnit) })}
-            prefix={getCurrencySymbol(currency)}
-            value={values.price}
-            onChange={(price) => updateValues({ price, priceUnit: displayUnit })}
-          />
+          <FieldRow>
+            <NumberField
+              ref={priceRef}
+              kind="price"
+              label={t('common:fields.price', { unit: getAreaUnit(displayUnit) })}
+              prefix={getCurrencySymbol(currency)}
+              value={values.price}
+              onChange={(price) => updateValues({ price, priceUnit: displayUnit })}
+            />
+            <SelectField
+              label={t('common:fields.currency')}
+              value={currency}
+              onPress={() => setSheet('currency')}
+            />
+          </FieldRow>
           <BufferField value={values.buffer} onChange={(buffer) => updateValues({ buffer })} />
         </ScreenScroll>
       </Screen>
-      {isUnitSheetOpen && (
+      {sheet === 'currency' && (
+        <CurrencySheet
+          currency={currency}
+          onSelect={(code) => updateValues({ currency: code })}
+          onClose={() => setSheet(null)}
+        />
+      )}
+      {sheet === 'unit' && (
         <DisplayUnitSheet
           unit={displayUnit}
           onSelect={(unit) => updateValues({ displayUnit: unit })}
-          onClose={() => setIsUnitSheetOpen(false)}
+          onClose={() => setSheet(null)}
         />
       )}
     </>

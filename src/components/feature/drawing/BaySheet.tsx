@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { FieldRow } from '@/components/shared/fields/FieldRow';
@@ -11,12 +11,13 @@ import { useFormatter } from '@/hooks/app/useAppContext';
 import { useIsKeyboardVisible } from '@/hooks/app/useDevice';
 import { useSchemaForm } from '@/hooks/forms/useSchemaForm';
 import {
+  BAY_PROBLEMS,
   createBayFormSchema,
   createBayFormValues,
-  FRONT_TOO_WIDE,
   type BayMeasurement,
 } from '@/lib/drawing/bayForm';
-import { createBayDrawing } from '@/lib/drawing/templates';
+import { createBayDrawing, RECTANGLE_VERTEX_COUNT } from '@/lib/drawing/templates';
+import { calculateBounds } from '@/lib/geometry/outline';
 import type { Drawing } from '@/types/drawing.types';
 import type { Unit } from '@/types/value.types';
 
@@ -29,26 +30,33 @@ const FIELD_ROWS = [
 
 interface BaySheetProps {
   unit: Unit;
+  /** A four-sided room keeps its size and gains the bay. Any other outline is replaced. */
+  drawing: Drawing;
   onConfirm: (drawing: Drawing) => void;
   onClose: () => void;
 }
 
-export function BaySheet({ unit, onConfirm, onClose }: BaySheetProps) {
+export function BaySheet({ unit, drawing, onConfirm, onClose }: BaySheetProps) {
   const { t } = useTranslation('drawing');
-  const { locale } = useFormatter();
+  const { locale, formatLength } = useFormatter();
+  const room =
+    drawing.vertices.length === RECTANGLE_VERTEX_COUNT
+      ? calculateBounds(drawing.vertices)
+      : undefined;
   const isKeyboardVisible = useIsKeyboardVisible();
-  const schema = useMemo(() => createBayFormSchema(unit, locale), [locale, unit]);
+  const schema = createBayFormSchema(unit, locale, room?.widthMm);
   const { values, isDirty, isSubmitted, updateValues, submitForm } = useSchemaForm(
     schema,
     createBayFormValues(unit, locale),
   );
   const [focusedField, setFocusedField] = useState<BayMeasurement | null>(null);
-  const isFrontTooWide = schema.safeParse(values).error?.issues[0]?.message === FRONT_TOO_WIDE;
+  const issueMessage = schema.safeParse(values).error?.issues[0]?.message;
+  const problem = BAY_PROBLEMS.find((code) => code === issueMessage);
 
   const drawRoom = () =>
     submitForm(
       () => Promise.resolve(true),
-      (size) => onConfirm(createBayDrawing(size, unit)),
+      (size) => onConfirm(createBayDrawing(size, unit, room)),
     );
 
   return (
@@ -58,12 +66,12 @@ export function BaySheet({ unit, onConfirm, onClose }: BaySheetProps) {
       onClose={onClose}
       footer={
         <>
-          {isFrontTooWide && (
+          {problem && (
             <AppText role="alert" variant="small" tone="danger">
-              {t('bay.frontTooWide')}
+              {t(`bay.${problem}`, { length: formatLength(room?.widthMm ?? 0, unit) })}
             </AppText>
           )}
-          {unit === 'ftin' && focusedField && !isFrontTooWide && (
+          {unit === 'ftin' && focusedField && !problem && (
             <InchFractionBar
               value={values[focusedField]}
               onChange={(value) => updateValues({ [focusedField]: value })}

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { Screen } from '@/components/shared/Screen';
-import { useIsShortScreen } from '@/hooks/app/useDevice';
+import { useIsShortScreen } from '@/hooks/app/useScreenSize';
 import { useDrawingEditor } from '@/hooks/drawing/useDrawingEditor';
 import { applyTemplate } from '@/lib/drawing/editorCommands';
 import { createTemplateDrawing, type TemplateName } from '@/lib/drawing/templates';
@@ -98,7 +98,12 @@ export function DrawingScreen({
         <TemplateSheet onSelect={selectTemplate} onClose={closeSheet} />
       )}
       {openSheet === 'bay' && (
-        <BaySheet unit={inputUnit} onConfirm={startFromDrawing} onClose={closeSheet} />
+        <BaySheet
+          unit={inputUnit}
+          drawing={editor.store.getState().history.present}
+          onConfirm={startFromDrawing}
+          onClose={closeSheet}
+        />
       )}
     </>
   );

@@ -9,7 +9,7 @@ import { useStore } from 'zustand';
 
 import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
-import { useIsNarrowScreen } from '@/hooks/app/useDevice';
+import { useIsNarrowScreen } from '@/hooks/app/useScreenSize';
 import type { DrawingEditor } from '@/hooks/drawing/useDrawingEditor';
 import {
   addVertex,

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 
-import { buildProject } from '@dev/testing/builders';
+import { buildProject, buildRectangleRoom } from '@dev/testing/builders';
 import {
   advanceTime,
   fillFields,
@@ -107,6 +107,37 @@ describe('a length that would change a typed side', () => {
     await pressButton('Cancel');
     await pressButton('Close length entry');
     expect(getArea()).toHaveTextContent('20.00 sq m');
+  });
+});
+
+test('inches added to a typed side keep its feet', async () => {
+  await openLengthEntry('L-shape', 'ftin');
+  await submitLength('Side A length, feet', '20');
+  await pressButton('Previous side');
+  await fillFields({ 'Side A length, inches': '6' });
+  expect(screen.getByLabelText('Side A length, feet')).toHaveDisplayValue('20');
+});
+
+describe('a bay added to a 7 × 5 m rectangle', () => {
+  beforeEach(async () => {
+    await renderProject(buildProject({}, [buildRectangleRoom(7000, 5000)]));
+    await pressButton(/^Room,/);
+    await selectOption('Drawn');
+    await pressButton('Bay');
+  });
+
+  test('keeps the size of the room', async () => {
+    await fillFields({ Opening: '3', Front: '1', Depth: '1' });
+    await pressButton('Draw room with bay');
+    await pressButton('Done');
+    expect(screen.getByTestId('room-net')).toHaveTextContent('37.00 sq m');
+  });
+
+  test('must fit its wall', async () => {
+    await fillFields({ Opening: '6' });
+    expect(
+      screen.getByText('The bay must end before the far corner of its 7 m wall'),
+    ).toBeOnTheScreen();
   });
 });
 

@@ -7,7 +7,8 @@ import { InchFractionBar } from '@/components/shared/fields/InchFractionBar';
 import { LengthField } from '@/components/shared/fields/LengthField';
 import { Button } from '@/components/ui/Button';
 import { useFormatter } from '@/hooks/app/useAppContext';
-import { useBackButton, useIsNarrowScreen } from '@/hooks/app/useDevice';
+import { useBackButton } from '@/hooks/app/useDevice';
+import { useIsNarrowScreen } from '@/hooks/app/useScreenSize';
 import { useActiveDialog } from '@/hooks/app/useOverlays';
 import type { DrawingEditor } from '@/hooks/drawing/useDrawingEditor';
 import { useLengthActions } from '@/hooks/drawing/useLengthActions';
@@ -61,7 +62,13 @@ export function LengthEntryPanel({ editor, entry, displayUnit }: LengthEntryPane
     return dependsOnSketchedAngle(previewDrawing) ? t('entry.closeUnfinished') : t('entry.finish');
   };
   const currentInput = createLengthInput(getSideLength(drawing, sideIndex), unit, locale);
-  const changeInput = (input: LengthInput) => editor.dispatch((state) => typeLength(state, input));
+  const changeInput = (input: LengthInput) => {
+    // Adding inches to a side that was typed earlier keeps its feet.
+    const keepsFeet =
+      !typedInput && input.text === '' && drawing.typedSideIndexes.includes(sideIndex);
+    const text = keepsFeet ? currentInput.text : input.text;
+    editor.dispatch((state) => typeLength(state, { ...input, text }));
+  };
   const buttonProps = {
     size: isNarrowScreen ? 'small' : 'regular',
     className: 'min-h-13',

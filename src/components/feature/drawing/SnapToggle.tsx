@@ -6,7 +6,7 @@ import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
 import { Touchable } from '@/components/ui/Touchable';
 import { useFormatter } from '@/hooks/app/useAppContext';
-import { useIsNarrowScreen } from '@/hooks/app/useDevice';
+import { useIsNarrowScreen } from '@/hooks/app/useScreenSize';
 import type { DrawingEditor } from '@/hooks/drawing/useDrawingEditor';
 import { toggleSnap } from '@/lib/drawing/editorCommands';
 import { getGridStep } from '@/lib/drawing/snapping';

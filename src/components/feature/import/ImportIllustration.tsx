@@ -1,7 +1,7 @@
 import { G, Path, Rect } from 'react-native-svg';
 
 import { PlanSurface } from '@/components/shared/plan/PlanSurface';
-import { useIsShortScreen } from '@/hooks/app/useDevice';
+import { useIsShortScreen } from '@/hooks/app/useScreenSize';
 import { usePalette } from '@/hooks/app/usePalette';
 
 const SHEET_FRAME = { transform: 'translate(-124 -40)', width: 96, height: 80, rx: 10 };

@@ -6,7 +6,7 @@ import { Figure } from '@/components/ui/Figure';
 import { TINTS, type Tint } from '@/components/ui/Tag';
 import { Touchable } from '@/components/ui/Touchable';
 import { useFormatter } from '@/hooks/app/useAppContext';
-import { useIsNarrowScreen } from '@/hooks/app/useDevice';
+import { useIsNarrowScreen } from '@/hooks/app/useScreenSize';
 import type { ImportPreview } from '@/lib/csv/csvImport.types';
 
 import type { PreviewSection } from './previewItems';

@@ -94,7 +94,7 @@ export function AreaBasisSheet({
   onClose,
 }: PricingSheetProps) {
   const { t } = useTranslation(['common', 'projects']);
-  const { locale, formatNumber, getAreaUnit } = useFormatter();
+  const { locale, formatNumber, formatPercent, getAreaUnit } = useFormatter();
   const { values, updateValues, isDirty, submitForm } = useProjectForm(project);
   const loadFactorPct = parseNumberOrZero(values.loadFactor, 'loadFactor', locale);
   const { areas } = calculateFigures({ ...project, loadFactorPct: loadFactorPct ?? '0' }, estimate);
@@ -130,6 +130,11 @@ export function AreaBasisSheet({
         value={values.loadFactor}
         onChange={(loadFactor) => updateValues({ loadFactor })}
       />
+      {values.areaBasis !== 'net' && Number(project.bufferPct) > 0 && (
+        <AppText variant="small" tone="wasteText">
+          {t('projects:basis.bufferNote', { buffer: formatPercent(project.bufferPct) })}
+        </AppText>
+      )}
     </Sheet>
   );
 }

@@ -3,13 +3,21 @@ import PencilLine from 'lucide-react-native/icons/pencil-line';
 import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/components/ui/Banner';
-import { getRoomPath } from '@/hooks/app/navigation';
+import { getProjectPath, getRoomPath } from '@/hooks/app/navigation';
 import { useRecoveredDrafts } from '@/hooks/rooms/useRecoveredDrafts';
+import type { RoomDraft } from '@/types/roomDraft.types';
 
 /** Offers the unsaved rooms of one project, or without `projectId`, of every project. */
 export function DraftBanners({ projectId }: { projectId?: string }) {
   const { t } = useTranslation(['projects', 'common']);
   const { recoveredDrafts, discardDraft } = useRecoveredDrafts(projectId);
+
+  function openDraft(draft: RoomDraft) {
+    // From the project list, the project opens too, so that saving returns to it.
+    if (projectId === undefined) router.navigate(getProjectPath(draft.projectId));
+    router.navigate(getRoomPath(draft.projectId, draft.id));
+  }
+
   return recoveredDrafts.map(({ draft, project }) => (
     <Banner
       key={draft.id}
@@ -20,7 +28,7 @@ export function DraftBanners({ projectId }: { projectId?: string }) {
       actions={[
         {
           label: t('draft.continue'),
-          onPress: () => router.navigate(getRoomPath(project.id, draft.id)),
+          onPress: () => openDraft(draft),
         },
         { label: t('common:actions.discard'), onPress: () => void discardDraft(draft) },
       ]}

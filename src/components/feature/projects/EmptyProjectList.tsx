@@ -10,7 +10,7 @@ import { PlanSurface } from '@/components/shared/plan/PlanSurface';
 import { StatusMessage } from '@/components/shared/StatusMessage';
 import { Button } from '@/components/ui/Button';
 import { useFormatter } from '@/hooks/app/useAppContext';
-import { useIsShortScreen } from '@/hooks/app/useDevice';
+import { useIsShortScreen } from '@/hooks/app/useScreenSize';
 import { useSettings } from '@/hooks/settings/useSettings';
 import { isImperialUnit, MM_PER_UNIT } from '@/lib/units/units';
 

@@ -8,7 +8,7 @@ import { StatusMessage } from '@/components/shared/StatusMessage';
 import { TotalsCard } from '@/components/shared/totals/TotalsCard';
 import { Button } from '@/components/ui/Button';
 import { getRoomPath, NEW_ROOM_ID } from '@/hooks/app/navigation';
-import { useIsNarrowScreen, useIsShortScreen } from '@/hooks/app/useDevice';
+import { useIsNarrowScreen, useIsShortScreen } from '@/hooks/app/useScreenSize';
 import { useScrollActivity } from '@/hooks/app/useScrollActivity';
 import type { ProjectDetails } from '@/hooks/projects/useProject';
 import type { Room } from '@/types/room.types';
@@ -21,7 +21,7 @@ interface ProjectBodyProps {
   details: ProjectDetails;
   totalsHeightPx: number;
   onTotalsHeightChange: (heightPx: number) => void;
-  onOpenSheet: (sheet: PricingSheet) => void;
+  onOpenSheet: (sheet: PricingSheet | 'walls') => void;
   onOpenRoomMenu: (room: Room) => void;
 }
 
@@ -45,13 +45,14 @@ export function ProjectBody({
         <RoomList
           details={details}
           bottomInsetPx={totalsHeightPx}
+          onOpenSheet={onOpenSheet}
           onScroll={onScroll}
           onOpenMenu={onOpenRoomMenu}
         />
       ) : (
         <View className="flex-1" style={{ paddingBottom: totalsHeightPx }}>
           <StatusMessage
-            illustration={<ProjectNotices details={details} />}
+            illustration={<ProjectNotices details={details} onOpenSheet={onOpenSheet} />}
             icon={Ruler}
             title={t('project.emptyTitle')}
             message={t('project.emptyMessage')}

@@ -12,24 +12,27 @@ import { getSharePath } from '@/hooks/app/navigation';
 import type { ProjectDetails } from '@/hooks/projects/useProject';
 import { useProjectActions } from '@/hooks/projects/useProjectActions';
 import { useRoomActions } from '@/hooks/rooms/useRoomActions';
-import { hasWalls } from '@/lib/geometry/walls';
 import { findUnreviewedPriceUnit } from '@/lib/projects/priceReview';
 import { getShareStatus } from '@/lib/projects/shareStatus';
+import { listRoomsWithoutWalls } from '@/lib/rooms/wallEdits';
 
 import { DraftBanners } from './DraftBanners';
+
+interface ProjectNoticesProps {
+  details: ProjectDetails;
+  onOpenSheet: (sheet: 'walls') => void;
+}
 
 /** Everything about the project that needs the user's attention, above its rooms. */
 export const ProjectNotices = memo(function ProjectNotices({
   details,
-}: {
-  details: ProjectDetails;
-}) {
+  onOpenSheet,
+}: ProjectNoticesProps) {
   const { t } = useTranslation('projects');
   const { resolvePriceUnits } = useProjectActions();
   const { reloadRooms, removeUnreadableRoom } = useRoomActions(details);
   const { project, rooms, unreadableRooms } = details;
-  const noWallsCount =
-    project.areaBasis === 'net' ? 0 : rooms.filter(({ walls }) => !hasWalls(walls)).length;
+  const noWallsCount = project.areaBasis === 'net' ? 0 : listRoomsWithoutWalls(rooms).length;
 
   return (
     <View className="gap-2.5">
@@ -68,6 +71,7 @@ export const ProjectNotices = memo(function ProjectNotices({
           icon={BrickWall}
           title={t('project.noWalls', { count: noWallsCount })}
           message={t('project.noWallsMessage')}
+          actions={[{ label: t('walls.title'), onPress: () => onOpenSheet('walls') }]}
         />
       )}
       <View />

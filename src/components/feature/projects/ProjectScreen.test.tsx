@@ -49,6 +49,18 @@ test('the gross basis counts the rooms that have no walls', async () => {
   expect(screen.getByText('1 room has no walls')).toBeOnTheScreen();
 });
 
+test('"Add walls" changes only the rooms that have none', async () => {
+  const rooms = [
+    buildRectangleRoom(4000, 4000),
+    buildRectangleRoom(4000, 4000, { walls: buildWalls(4, 200) }),
+  ];
+  await renderProject(buildProject({ areaBasis: 'gross' }, rooms));
+  await pressButton('Add walls');
+  await selectOption('Interior');
+  await pressButton('Add to 1 room');
+  expect(screen.getByTestId('total-area')).toHaveTextContent('37.00 sq m');
+});
+
 test('without a price, the large figure is the area', async () => {
   await renderProject(buildProject({}, [buildRectangleRoom(3000, 4000)]));
   expect(getHeadline()).toHaveTextContent('12.00 sq m');

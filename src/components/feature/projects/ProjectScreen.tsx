@@ -15,6 +15,7 @@ import { getShareStatus } from '@/lib/projects/shareStatus';
 import type { ProjectFields } from '@/types/project.types';
 import type { Room } from '@/types/room.types';
 
+import { AddWallsSheet } from './AddWallsSheet';
 import { AreaBasisSheet } from './AreaBasisSheet';
 import { BufferSheet } from './BufferSheet';
 import { ProjectBody } from './ProjectBody';
@@ -27,7 +28,7 @@ import { RoomMenu } from './RoomMenu';
 function LoadedProjectScreen({ details }: { details: ProjectDetails }) {
   const { t } = useTranslation(['projects', 'common']);
   const { updateProject } = useProjectActions();
-  const [sheet, setSheet] = useState<PricingSheet | 'menu' | 'edit' | null>(null);
+  const [sheet, setSheet] = useState<PricingSheet | 'walls' | 'menu' | 'edit' | null>(null);
   const [menuRoom, setMenuRoom] = useState<Room | null>(null);
   const [totalsHeightPx, setTotalsHeightPx] = useState(0);
   const { project } = details;
@@ -82,6 +83,7 @@ function LoadedProjectScreen({ details }: { details: ProjectDetails }) {
       {sheet === 'basis' && (
         <AreaBasisSheet details={details} onSave={saveChanges} onClose={closeSheet} />
       )}
+      {sheet === 'walls' && <AddWallsSheet contents={details} onClose={closeSheet} />}
       {sheet === 'menu' && (
         <ProjectMenu
           project={project}

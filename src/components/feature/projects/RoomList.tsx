@@ -25,6 +25,7 @@ interface RoomListProps {
   details: ProjectDetails;
   /** The height of the totals bar, which floats over the end of the list. */
   bottomInsetPx: number;
+  onOpenSheet: (sheet: 'walls') => void;
   onScroll: () => void;
   onOpenMenu: (room: Room) => void;
 }
@@ -32,6 +33,7 @@ interface RoomListProps {
 export const RoomList = memo(function RoomList({
   details,
   bottomInsetPx,
+  onOpenSheet,
   onScroll,
   onOpenMenu,
 }: RoomListProps) {
@@ -63,7 +65,7 @@ export const RoomList = memo(function RoomList({
             <RoomRow {...rowProps} room={item} roomIndex={index} />
           </View>
         )}
-        ListHeaderComponent={<ProjectNotices details={details} />}
+        ListHeaderComponent={<ProjectNotices details={details} onOpenSheet={onOpenSheet} />}
         contentContainerStyle={{ paddingHorizontal: GUTTER_PX, paddingBottom: bottomInsetPx }}
         maintainVisibleContentPosition={{ disabled: true }}
         onScroll={onScroll}

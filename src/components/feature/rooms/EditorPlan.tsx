@@ -2,7 +2,8 @@ import { useTranslation } from 'react-i18next';
 
 import { RoomVisualizer } from '@/components/shared/plan/RoomVisualizer';
 import { useFormatter } from '@/hooks/app/useAppContext';
-import { useIsKeyboardVisible, useIsShortScreen } from '@/hooks/app/useDevice';
+import { useIsKeyboardVisible } from '@/hooks/app/useDevice';
+import { useIsShortScreen } from '@/hooks/app/useScreenSize';
 import type { RoomEditor } from '@/hooks/rooms/useRoomDraft';
 import { getDraftWalls } from '@/lib/rooms/draftWalls';
 

@@ -119,6 +119,14 @@ test('4 m saved in feet and back ten times is still 4000 mm', async () => {
   expect(JSON.parse(storedValue).data.lengthMm).toBe(4000);
 });
 
+test('"Save" on the untouched next room closes the editor', async () => {
+  await openNewRoom();
+  await fillFields({ Length: '3', Width: '4' });
+  await pressButton('Save and add another');
+  await pressButton('Save room');
+  expect(getTexts('room-label')).toEqual(['Room 1']);
+});
+
 test('saving an unchanged room writes nothing', async () => {
   const device = await renderProject(buildProject({}, [STUDY]));
   await pressButton(/^Study,/);
@@ -160,6 +168,13 @@ describe('with unsaved changes', () => {
       expect(screen.queryByText('Unsaved room: Room 1')).toBeNull();
     },
   );
+
+  test('saving the recovered draft returns to its project', async () => {
+    await restartApp(device);
+    await pressButton('Continue');
+    await pressButton('Save room');
+    expect(screen.getByTestId('total-area')).toHaveTextContent('13.00 sq m');
+  });
 
   test('a rejected write shows the error and keeps the input', async () => {
     device.storage.remainingWriteCount = 0;

@@ -7,7 +7,8 @@ import { Screen } from '@/components/shared/Screen';
 import { ScreenHeader } from '@/components/shared/ScreenHeader';
 import { ScreenScroll } from '@/components/shared/ScreenScroll';
 import { Button } from '@/components/ui/Button';
-import { useIsKeyboardVisible, useIsShortScreen } from '@/hooks/app/useDevice';
+import { useIsKeyboardVisible } from '@/hooks/app/useDevice';
+import { useIsShortScreen } from '@/hooks/app/useScreenSize';
 import { useRectangleFocus } from '@/hooks/forms/useRectangleFocus';
 import { useProjectActions } from '@/hooks/projects/useProjectActions';
 import type { EditorNavigation } from '@/hooks/rooms/useEditorNavigation';
@@ -47,7 +48,7 @@ export function RoomForm({ contents, editor, navigation }: RoomFormProps) {
   const header = (
     <ScreenHeader
       title={isNewRoom ? draft.label || t('newTitle') : t('editTitle')}
-      subtitle={project.name}
+      subtitle={commands.addedNotice ?? project.name}
       exit={panel === 'main' ? 'close' : 'back'}
       onExit={panel === 'main' ? undefined : () => navigation.openPanel('main')}
     >
@@ -87,7 +88,7 @@ export function RoomForm({ contents, editor, navigation }: RoomFormProps) {
   return (
     <>
       <Screen header={header} footer={footer} hasFooterBorder>
-        <ScreenScroll key={panel} fixedHeader={!isShortScreen && plan}>
+        <ScreenScroll key={panel} contentId={draft.id} fixedHeader={!isShortScreen && plan}>
           {isShortScreen && plan}
           <RoomPriceReview editor={editor} />
           {panel === 'main' && (

@@ -11,7 +11,7 @@ import { Banner } from '@/components/ui/Banner';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { ListRow } from '@/components/ui/ListRow';
 import { useFormatter } from '@/hooks/app/useAppContext';
-import { useIsShortScreen } from '@/hooks/app/useDevice';
+import { useIsShortScreen } from '@/hooks/app/useScreenSize';
 import type { ProjectDetails } from '@/hooks/projects/useProject';
 import { useShareActions } from '@/hooks/sharing/useShareActions';
 import { formatHeadline } from '@/lib/sharing/shareSummary';

@@ -8,7 +8,7 @@ import { AppText } from '@/components/ui/AppText';
 import { Panel } from '@/components/ui/Panel';
 import { Tag } from '@/components/ui/Tag';
 import { useFormatter } from '@/hooks/app/useAppContext';
-import { useIsShortScreen } from '@/hooks/app/useDevice';
+import { useIsShortScreen } from '@/hooks/app/useScreenSize';
 import { formatSharedAt } from '@/lib/sharing/shareDates';
 import type { ProjectContents } from '@/types/project.types';
 

@@ -12,7 +12,7 @@ import { TotalsCard } from '@/components/shared/totals/TotalsCard';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Tag } from '@/components/ui/Tag';
-import { useIsNarrowScreen } from '@/hooks/app/useDevice';
+import { useIsNarrowScreen } from '@/hooks/app/useScreenSize';
 import { useEstimateCopy } from '@/hooks/sharing/useEstimateCopy';
 import type { Figures } from '@/lib/estimate/figures';
 import { formatShareDate } from '@/lib/sharing/shareDates';

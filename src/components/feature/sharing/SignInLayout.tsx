@@ -6,7 +6,8 @@ import { Screen } from '@/components/shared/Screen';
 import { ScreenHeader } from '@/components/shared/ScreenHeader';
 import { ScreenScroll } from '@/components/shared/ScreenScroll';
 import { AppText } from '@/components/ui/AppText';
-import { useIsKeyboardVisible, useIsShortScreen } from '@/hooks/app/useDevice';
+import { useIsKeyboardVisible } from '@/hooks/app/useDevice';
+import { useIsShortScreen } from '@/hooks/app/useScreenSize';
 
 const MARK_SIZE_PX = 80;
 const COMPACT_MARK_SIZE_PX = 52;

@@ -11,7 +11,7 @@ import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { ListRow } from '@/components/ui/ListRow';
-import { useIsNarrowScreen } from '@/hooks/app/useDevice';
+import { useIsNarrowScreen } from '@/hooks/app/useScreenSize';
 import { useSettings } from '@/hooks/settings/useSettings';
 import { useSpaceTypeActions } from '@/hooks/space-types/useSpaceTypeActions';
 import { useSpaceTypes } from '@/hooks/space-types/useSpaceTypes';

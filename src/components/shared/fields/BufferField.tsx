@@ -6,7 +6,7 @@ import { AppText } from '@/components/ui/AppText';
 import { Chip } from '@/components/ui/Chip';
 import { Field } from '@/components/ui/Field';
 import { useFormatter } from '@/hooks/app/useAppContext';
-import { useIsNarrowScreen } from '@/hooks/app/useDevice';
+import { useIsNarrowScreen } from '@/hooks/app/useScreenSize';
 import { BUFFER_PRESETS } from '@/lib/estimate/bufferPresets';
 import { createNumberInput } from '@/lib/input/numberInput';
 import type { NumberInput } from '@/types/input.types';

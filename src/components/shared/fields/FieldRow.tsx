@@ -1,7 +1,7 @@
 import { Children, type ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { useScaledWindowSize } from '@/hooks/app/useDevice';
+import { useScaledWindowSize } from '@/hooks/app/useScreenSize';
 
 const MIN_ROW_WIDTH_PX = 300;
 

@@ -112,7 +112,6 @@ export function LengthField({
     isNumeric: true,
     isInvalid: problem?.part === part,
     className: 'flex-1',
-    onChangeText: (text: string) => changeText(part, text),
     onFocus: () => setFocusedPart(part),
     onBlur: () => handleBlur(part),
   });
@@ -140,6 +139,7 @@ export function LengthField({
           autoFocus={autoFocus}
           submitBehavior="submit"
           onSubmitEditing={() => inchesRef.current?.focus()}
+          onChangeText={(text) => changeText('text', text)}
           {...getInputProps('text')}
           {...(!hasInches && lastInputProps)}
         />
@@ -148,6 +148,7 @@ export function LengthField({
             ref={inchesRef}
             label={t('fields.inches', { label })}
             suffix={t('units.length.in')}
+            onChangeText={(text) => changeText('inchesText', text)}
             {...getInputProps('inchesText')}
             {...lastInputProps}
           />

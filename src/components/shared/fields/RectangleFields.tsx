@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { useIsNarrowScreen } from '@/hooks/app/useDevice';
+import { useIsNarrowScreen } from '@/hooks/app/useScreenSize';
 import type { RectangleFocus } from '@/hooks/forms/useRectangleFocus';
 import type { RectangleInput } from '@/lib/rooms/rectangle';
 

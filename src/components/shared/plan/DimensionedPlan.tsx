@@ -96,13 +96,13 @@ export function DimensionedPlan({
         />
       )}
       {caption && <PlanCaption {...caption} vertices={vertices} viewport={viewport} />}
-      {labels.map(({ sideIndex, text, center, angleDeg, edgeLengthPx, isActive }) => (
+      {labels.map(({ sideIndex, text, shortText, center, angleDeg, edgeLengthPx, isActive }) => (
         <DimensionLabel
           key={sideIndex}
           text={text}
           center={center}
           angleDeg={angleDeg}
-          lineLengthPx={edgeLengthPx}
+          lineLengthPx={text === shortText ? undefined : edgeLengthPx}
           variant={isActive ? 'active' : 'plain'}
         />
       ))}

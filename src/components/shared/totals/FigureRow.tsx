@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 
-import { useScaledWindowSize } from '@/hooks/app/useDevice';
+import { useScaledWindowSize } from '@/hooks/app/useScreenSize';
 
 import { LabelledFigure, type LabelledFigureProps } from './LabelledFigure';
 
