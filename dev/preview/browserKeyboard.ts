@@ -43,10 +43,12 @@ export function createBrowserKeyboard(): KeyboardObserver {
     if (focusedInput?.isConnected === false) setTimeout(updateKeyboard);
   }).observe(document.body, { childList: true, subtree: true });
 
-  // On a phone, tapping a button leaves the focus in the input.
+  // On a phone, a tap on a button keeps the focus, and a tap that focuses keeps the selection.
   document.addEventListener('mousedown', (event) => {
-    if (!(event.target instanceof Element) || event.target instanceof HTMLInputElement) return;
-    if (event.target.closest('[tabindex], #keyboard')) event.preventDefault();
+    const { target } = event;
+    if (!(target instanceof Element) || target === focusedInput) return;
+    if (target.closest('input, [tabindex], #keyboard')) event.preventDefault();
+    if (target instanceof HTMLInputElement) target.focus();
   });
 
   // A browser scrolls clipped containers to reveal a focused input. A phone scrolls only scroll views.

@@ -14,7 +14,9 @@ Object.assign(HTMLInputElement.prototype, {
     this.setSelectionRange(startIndex, endIndex);
   },
 });
-Object.assign(TextInput.State, { currentlyFocusedInput: () => document.activeElement });
+Object.assign(TextInput.State, {
+  currentlyFocusedInput: () => document.querySelector('input:focus'),
+});
 
 // A browser follows a touch with a click, which could land on a panel that the touch opened.
 document.addEventListener(

@@ -112,6 +112,14 @@ test('rooms can be entered with the keypad and its toolbar alone', async ({ page
   await expect(page.getByTestId('total-area')).toHaveText('32.00 sq m');
 });
 
+test('typing after a tap replaces the number in a field', async ({ page }) => {
+  await openProject(page, buildProject({}, [buildRectangleRoom(4000, 4000)]));
+  await tapButton(page, /^Room,/);
+  await getField(page, 'Length').tap();
+  await page.keyboard.type('6');
+  await expect(getField(page, 'Length')).toHaveValue('6');
+});
+
 test('a typed feet mark moves on to the inches', async ({ page }) => {
   await openApp(page, { path: '/calculator' });
   await getField(page, 'Length, feet').tap();
@@ -122,6 +130,22 @@ test('a typed feet mark moves on to the inches', async ({ page }) => {
 
 test.describe('on a 320 × 568 screen', () => {
   test.use({ viewport: { width: 320, height: 568 } });
+
+  test('a new room shows its focused length', async ({ page }) => {
+    await openProject(page, buildProject({ displayUnit: 'ftin' }));
+    await tapButton(page, 'Add room');
+    await getText(page, 'Next').waitFor();
+    await expect(getField(page, 'Length, feet')).toBeInViewport({ ratio: 1 });
+  });
+
+  test('a sheet scrolls to the error that blocks saving', async ({ page }) => {
+    await openApp(page);
+    await tapButton(page, 'New project');
+    await expect(getField(page, 'Name')).toBeFocused();
+    await selectOption(page, 'Gross');
+    await tapButton(page, 'Create project');
+    await expect(getText(page, 'Enter a name')).toBeInViewport();
+  });
 
   test('the focused field and the cost stay above the keyboard', async ({ page }) => {
     await openProject(page, buildProject({ displayUnit: 'ftin', pricePerUnit: '4' }));

@@ -2,7 +2,7 @@ import { useLayoutEffect, useRef, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 
 import { mergeClassNames } from '@/components/ui/mergeClassNames';
-import { FocusedFieldContext, useFieldScrolling } from '@/hooks/app/useFieldScrolling';
+import { FieldScrollerContext, useFieldScrolling } from '@/hooks/app/useFieldScrolling';
 
 interface ScreenScrollProps {
   /** Stays in place above the scrolling content. */
@@ -16,8 +16,8 @@ interface ScreenScrollProps {
 /** The scrolling body of a screen, with gutters. Keeps the focused field in view. */
 export function ScreenScroll({ fixedHeader, contentId, className, children }: ScreenScrollProps) {
   const scrollRef = useRef<ScrollView>(null);
-  const { contentRef, scrollProps, setFocusedField, scrollToTop } = useFieldScrolling(scrollRef);
-  useLayoutEffect(scrollToTop, [contentId, scrollToTop]);
+  const { contentRef, scrollProps, fieldScroller, scrollToOffset } = useFieldScrolling(scrollRef);
+  useLayoutEffect(() => scrollToOffset(0), [contentId, scrollToOffset]);
   return (
     <>
       {!!fixedHeader && <View className="px-4 pb-2">{fixedHeader}</View>}
@@ -33,7 +33,7 @@ export function ScreenScroll({ fixedHeader, contentId, className, children }: Sc
           collapsable={false}
           className={mergeClassNames('grow gap-3 px-4 pb-4 pt-1', className)}
         >
-          <FocusedFieldContext value={setFocusedField}>{children}</FocusedFieldContext>
+          <FieldScrollerContext value={fieldScroller}>{children}</FieldScrollerContext>
         </View>
       </ScrollView>
     </>

@@ -1,6 +1,8 @@
 import type { LucideIcon } from 'lucide-react-native';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 
+import { useIsNarrowScreen } from '@/hooks/app/useScreenSize';
+
 import { AppText, type Tone } from './AppText';
 import { Icon } from './Icon';
 import { mergeClassNames } from './mergeClassNames';
@@ -38,6 +40,7 @@ export function Chip({
   labelClassName,
 }: ChipProps) {
   const { tone, className: variantClassName } = VARIANTS[isSelected ? 'selected' : variant];
+  const hasChevron = !useIsNarrowScreen() && hasMenu;
   return (
     <Touchable
       label={accessibleLabel}
@@ -47,7 +50,7 @@ export function Chip({
       className={mergeClassNames(
         'flex-row items-center justify-center gap-1 rounded-full border px-3.5',
         variantClassName,
-        hasMenu && 'pr-2.5',
+        hasChevron && 'pr-2.5',
         className,
       )}
     >
@@ -59,7 +62,7 @@ export function Chip({
       >
         {label}
       </AppText>
-      {hasMenu && <Icon icon={ChevronDown} tone={tone} sizePx={16} />}
+      {hasChevron && <Icon icon={ChevronDown} tone={tone} sizePx={16} />}
     </Touchable>
   );
 }

@@ -1,8 +1,8 @@
-import { createContext, use, useRef, type ReactNode } from 'react';
+import { createContext, use, useEffect, useRef, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { useAnnouncement } from '@/hooks/app/useAnnouncement';
-import { FocusedFieldContext } from '@/hooks/app/useFieldScrolling';
+import { FieldScrollerContext } from '@/hooks/app/useFieldScrolling';
 
 import { AppText } from './AppText';
 import { mergeClassNames } from './mergeClassNames';
@@ -24,14 +24,18 @@ export interface FieldProps {
 /** A label above a control, and its error or hint below. */
 export function Field({ label, error, hint, footer, className, children }: FieldProps) {
   const frameRef = useRef<View>(null);
-  const setFocusedField = use(FocusedFieldContext);
+  const scroller = use(FieldScrollerContext);
   useAnnouncement(error);
+  useEffect(() => {
+    if (error !== undefined) scroller?.revealField(frameRef);
+  }, [error, scroller]);
+
   const message = error ?? hint;
   return (
     <View ref={frameRef} collapsable={false} className={mergeClassNames('gap-1.5', className)}>
       {label !== undefined && <AppText variant="label">{label}</AppText>}
       <FieldFocusContext
-        value={(isFocused) => setFocusedField(isFocused ? frameRef.current : null)}
+        value={(isFocused) => scroller?.setFocusedField(isFocused ? frameRef : null)}
       >
         {children}
       </FieldFocusContext>

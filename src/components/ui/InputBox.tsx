@@ -76,7 +76,9 @@ export function InputBox({
   // A keyboard that opens during a sheet's animation can leave the sheet behind it.
   const isReadyForAutoFocus = autoFocus && sheet?.isOpen === true;
   useEffect(() => {
-    if (isReadyForAutoFocus) inputRef.current?.focus();
+    // The user can have chosen another field during the animation.
+    const focusedInput: unknown = TextInput.State.currentlyFocusedInput();
+    if (isReadyForAutoFocus && !focusedInput) inputRef.current?.focus();
   }, [isReadyForAutoFocus]);
 
   function changeFocus(hasFocus: boolean) {

@@ -36,7 +36,7 @@ export function SegmentedControl<Value extends string>({
             label={option.label}
             aria-checked={isSelected}
             onPress={() => onChange(option.value)}
-            className="grow flex-row items-center justify-center gap-1.5 px-2"
+            className="grow flex-row items-center justify-center gap-1.5 px-1.5"
           >
             {isSelected && (
               <View className="absolute inset-0.5 rounded-xl bg-raised" style={SHADOWS.raised} />

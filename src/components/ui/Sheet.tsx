@@ -9,7 +9,7 @@ import { Easing } from 'react-native-reanimated';
 
 import { useBackButton, useSafePadding } from '@/hooks/app/useDevice';
 import { useFeedback } from '@/hooks/app/useFeedback';
-import { FocusedFieldContext, useFieldScrolling } from '@/hooks/app/useFieldScrolling';
+import { FieldScrollerContext, useFieldScrolling } from '@/hooks/app/useFieldScrolling';
 import { useLayoutSize } from '@/hooks/app/useLayoutSize';
 import { useSheetRegistration } from '@/hooks/app/useOverlays';
 
@@ -53,7 +53,7 @@ export function Sheet({
   const { size: footerSize, onLayout: onFooterLayout } = useLayoutSize();
   const bottomSpacePx = content.footer && footerSize ? footerSize.heightPx : paddingBottom;
   const scrollRef = useRef<BottomSheetScrollViewMethods>(null);
-  const { contentRef, scrollProps, setFocusedField } = useFieldScrolling(scrollRef, bottomSpacePx);
+  const { contentRef, scrollProps, fieldScroller } = useFieldScrolling(scrollRef, bottomSpacePx);
 
   function requestClose() {
     if (hasUnsavedChanges)
@@ -103,7 +103,7 @@ export function Sheet({
               className="gap-4 px-4 pt-2"
               style={{ paddingBottom: bottomSpacePx + 8 }}
             >
-              <FocusedFieldContext value={setFocusedField}>{children}</FocusedFieldContext>
+              <FieldScrollerContext value={fieldScroller}>{children}</FieldScrollerContext>
             </View>
           </BottomSheetScrollView>
         </BottomSheet>

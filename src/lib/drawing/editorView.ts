@@ -17,7 +17,7 @@ import {
 } from './viewport';
 
 /** Space for the readout, the two rows of controls, and the labels of the outermost sides. */
-const CANVAS_INSETS: Insets = { top: 88, right: 50, bottom: 132, left: 50 };
+const CANVAS_INSETS: Insets = { top: 104, right: 50, bottom: 132, left: 50 };
 /** During length entry the only controls are at the left and right edges. */
 const LENGTH_ENTRY_INSETS: Insets = { top: 24, right: 68, bottom: 24, left: 68 };
 

@@ -30,7 +30,7 @@ import { convertRectangleInput, parseRectangleInput } from '@/lib/rooms/rectangl
 
 import { CalculatorResult } from './CalculatorResult';
 
-const PLAN_HEIGHT_PX = 150;
+const PLAN_HEIGHT_PX = 136;
 const COMPACT_PLAN_HEIGHT_PX = 104;
 
 export function CalculatorScreen() {

@@ -52,14 +52,14 @@ export function BufferComparison({
             label={[formatPercent(pct), name, formatTotal(figures)].join(', ')}
             onPress={() => onSelect(pct)}
             className={mergeClassNames(
-              'flex-row flex-wrap items-center gap-x-2 px-3.5 py-3',
+              'flex-row flex-wrap items-center justify-end gap-x-2 px-3.5 py-3',
               isSelected && 'bg-accentSurface',
             )}
           >
             <AppText variant="heading" tone={tone} className="min-w-10">
               {formatPercent(pct)}
             </AppText>
-            <AppText variant="small" tone={tone} className="grow">
+            <AppText variant="small" tone={tone} className="min-w-24 flex-1">
               {name}
             </AppText>
             <AppText variant="label" tone={tone} className="max-w-full font-title">

@@ -58,7 +58,7 @@ export function RoomSummary({
           value={figures ? formatMoney(figures.cost, project.currency) : noValue}
           testID="room-cost"
         />
-        <Button label={t('save')} className="min-w-[46%]" onPress={onSave} />
+        <Button label={t('save')} className="min-w-[38%] grow" onPress={onSave} />
       </View>
     </>
   );

@@ -19,7 +19,7 @@ import { DimensionLabel } from './DimensionLabel';
 import { PlanShape } from './PlanShape';
 
 const UNLABELLED_MARGIN_PX = 14;
-const CAPTION_CHARACTER_WIDTH_PX = 11;
+const CAPTION_CHARACTER_WIDTH_PX = 12.5;
 const MIN_CAPTION_WIDTH_PX = 64;
 
 interface Caption {

@@ -7,7 +7,7 @@ import { Figure } from '@/components/ui/Figure';
 const LAYOUT_CLASSES = {
   start: 'max-w-full grow',
   end: 'max-w-full grow items-end',
-  line: 'flex-row flex-wrap items-center justify-between gap-x-2',
+  line: 'flex-row flex-wrap items-center justify-end gap-x-2',
 };
 
 export interface LabelledFigureProps extends ComponentProps<typeof Figure> {
@@ -25,7 +25,7 @@ export function LabelledFigure({
 }: LabelledFigureProps) {
   return (
     <View accessible className={LAYOUT_CLASSES[layout]}>
-      <AppText variant="caption" tone={labelTone}>
+      <AppText variant="caption" tone={labelTone} className={layout === 'line' ? 'grow' : 'grow-0'}>
         {label}
       </AppText>
       <Figure {...figureProps} />
