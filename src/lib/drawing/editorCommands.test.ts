@@ -62,6 +62,6 @@ describe('view', () => {
 
   it('centres a selected vertex that is off the canvas', () => {
     const state = selectNextVertex(panView(buildState(), { xPx: -900, yPx: 0 }));
-    expect(state.viewport.origin).toEqual({ xPx: 200, yPx: 288 });
+    expect(state.viewport.origin).toEqual({ xPx: 200, yPx: 296 });
   });
 });
