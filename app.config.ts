@@ -34,56 +34,59 @@ const withRaisedStorageLimit: ConfigPlugin = (config) =>
     return { ...gradleConfig, modResults: [...otherItems, STORAGE_LIMIT_PROPERTY] };
   });
 
-const apiUrl = resolveApiUrl(process.env.API_URL, process.env.NODE_ENV === 'production');
-// The operating systems verify a link domain over https only.
-const linkHosts = apiUrl.protocol === 'https:' ? [apiUrl.hostname] : [];
+/** A function, because `expo export` loads this module before it sets NODE_ENV and reads `.env`. */
+export default function createConfig(): ExpoConfig {
+  const apiUrl = resolveApiUrl(process.env.API_URL, process.env.NODE_ENV === 'production');
+  // The operating systems verify a link domain over https only.
+  const linkHosts = apiUrl.protocol === 'https:' ? [apiUrl.hostname] : [];
 
-export default withRaisedStorageLimit({
-  name: 'Floorsum',
-  slug: 'floorsum',
-  version,
-  scheme: 'floorsum',
-  platforms: ['ios', 'android'],
-  orientation: 'portrait',
-  userInterfaceStyle: 'automatic',
-  icon: './assets/icon.png',
-  primaryColor: PALETTES.light.accent,
-  ios: {
-    bundleIdentifier: APPLICATION_ID,
-    associatedDomains: linkHosts.map((host) => `applinks:${host}`),
-    infoPlist: { RCTAsyncStorageExcludeFromBackup: false, ITSAppUsesNonExemptEncryption: false },
-  },
-  android: {
-    package: APPLICATION_ID,
-    adaptiveIcon: {
-      foregroundImage: './assets/adaptive-icon.png',
-      monochromeImage: './assets/adaptive-icon.png',
-      backgroundColor: PALETTES.light.accent,
+  return withRaisedStorageLimit({
+    name: 'Floorsum',
+    slug: 'floorsum',
+    version,
+    scheme: 'floorsum',
+    platforms: ['ios', 'android'],
+    orientation: 'portrait',
+    userInterfaceStyle: 'automatic',
+    icon: './assets/icon.png',
+    primaryColor: PALETTES.light.accent,
+    ios: {
+      bundleIdentifier: APPLICATION_ID,
+      associatedDomains: linkHosts.map((host) => `applinks:${host}`),
+      infoPlist: { RCTAsyncStorageExcludeFromBackup: false, ITSAppUsesNonExemptEncryption: false },
     },
-    allowBackup: true,
-    predictiveBackGestureEnabled: false,
-    blockedPermissions: UNUSED_ANDROID_PERMISSIONS.map((name) => `android.permission.${name}`),
-    intentFilters: linkHosts.map((host) => ({
-      action: 'VIEW',
-      autoVerify: true,
-      category: ['BROWSABLE', 'DEFAULT'],
-      data: [{ scheme: 'https', host, pathPrefix: '/s/' }],
-    })),
-  },
-  // expo-secure-store's plugin is left out: its Android backup rules would exclude the projects.
-  plugins: [
-    ['expo-router', { sitemap: false }],
-    // The app has English text only, so a right-to-left system language must not mirror it.
-    ['expo-localization', { supportsRTL: false }],
-    [
-      'expo-splash-screen',
-      {
-        image: './assets/splash-icon.png',
-        imageWidth: 112,
-        backgroundColor: PALETTES.light.background,
-        dark: { backgroundColor: PALETTES.dark.background },
+    android: {
+      package: APPLICATION_ID,
+      adaptiveIcon: {
+        foregroundImage: './assets/adaptive-icon.png',
+        monochromeImage: './assets/adaptive-icon.png',
+        backgroundColor: PALETTES.light.accent,
       },
+      allowBackup: true,
+      predictiveBackGestureEnabled: false,
+      blockedPermissions: UNUSED_ANDROID_PERMISSIONS.map((name) => `android.permission.${name}`),
+      intentFilters: linkHosts.map((host) => ({
+        action: 'VIEW',
+        autoVerify: true,
+        category: ['BROWSABLE', 'DEFAULT'],
+        data: [{ scheme: 'https', host, pathPrefix: '/s/' }],
+      })),
+    },
+    // expo-secure-store's plugin is left out: its Android backup rules would exclude the projects.
+    plugins: [
+      ['expo-router', { sitemap: false }],
+      // The app has English text only, so a right-to-left system language must not mirror it.
+      ['expo-localization', { supportsRTL: false }],
+      [
+        'expo-splash-screen',
+        {
+          image: './assets/splash-icon.png',
+          imageWidth: 112,
+          backgroundColor: PALETTES.light.background,
+          dark: { backgroundColor: PALETTES.dark.background },
+        },
+      ],
     ],
-  ],
-  extra: { apiUrl: apiUrl.origin },
-} satisfies ExpoConfig);
+    extra: { apiUrl: apiUrl.origin },
+  });
+}

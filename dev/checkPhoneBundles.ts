@@ -1,5 +1,5 @@
-// Exports the iOS and Android Hermes bundles, and checks their contents and size.
-import { execSync } from 'node:child_process';
+// Exports the iOS and Android Hermes bundles, and checks their API URL, contents and size.
+import { execSync, spawnSync } from 'node:child_process';
 import { readdirSync, readFileSync, statSync } from 'node:fs';
 import path from 'node:path';
 
@@ -39,6 +39,20 @@ function checkBundle(platform: string) {
   }
 }
 
+function checkApiUrlIsRequired() {
+  const { status, stderr } = spawnSync('expo export --platform ios', {
+    env: { ...EXPORT_ENVIRONMENT, API_URL: 'http://floorsum.example' },
+    shell: true,
+    encoding: 'utf8',
+  });
+  if (status === 0 || !stderr.includes('requires API_URL')) {
+    throw new Error(
+      `An export with an http API_URL must fail and name it, received exit code ${String(status)}`,
+    );
+  }
+}
+
+checkApiUrlIsRequired();
 execSync('expo export --platform ios --platform android --source-maps', {
   env: EXPORT_ENVIRONMENT,
   stdio: ['ignore', 'ignore', 'inherit'],
