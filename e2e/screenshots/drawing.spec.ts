@@ -95,6 +95,17 @@ describeDevices((captureScreen) => {
     await captureScreen(page, 'drawing-bay');
   });
 
+  test('lengths that do not determine the room', async ({ page }) => {
+    await openRoundRoom(page, 5, 'm');
+    await tapButton(page, 'Type side lengths');
+    for (const side of ['A', 'B', 'C', 'D']) {
+      await fillFields(page, { [`Side ${side} length`]: '10' });
+      await tapButton(page, 'Next');
+    }
+    await fillFields(page, { 'Side E length': '10' });
+    await captureScreen(page, 'drawing-length-undetermined');
+  });
+
   test('40 sides in square millimetres', async ({ page }) => {
     await openRoundRoom(page, 40, 'mm');
     await tapButton(page, 'Select a corner');

@@ -31,6 +31,7 @@ describeDevices((captureScreen) => {
     await getText(page, 'Space types').waitFor();
     await captureScreen(page, 'space-types-empty');
     await tapButton(page, 'New type');
+    await captureScreen(page, 'space-type-form-blank');
     await fillFields(page, { Name: 'Oak herringbone', 'Default price per sq ft': '9.80' });
     await hideKeyboard(page);
     await selectOption(page, '20%');

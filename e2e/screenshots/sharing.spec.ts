@@ -4,7 +4,15 @@ import type { ProjectContents } from '@/types/project.types';
 import { HOUSE } from '@dev/sampleProjects';
 import { buildProject } from '@dev/testing/builders';
 
-import { fillFields, getButton, getText, hideKeyboard, openApp, tapButton } from '../support/app';
+import {
+  fillFields,
+  getButton,
+  getText,
+  hideKeyboard,
+  openApp,
+  openProject,
+  tapButton,
+} from '../support/app';
 import { createLink, openShareScreen, requestCode, stopSharing, test } from '../support/backend';
 import { EXTREME_PROJECT } from '../support/extremeProjects';
 import { describeDevices } from '../support/screenshots';
@@ -84,7 +92,10 @@ describeDevices((captureScreen) => {
   test('share, changed since shared', async ({ page, context }) => {
     await openShareScreen(page, OUTDATED_HOUSE);
     await captureWithText(page, 'Update and send', 'share-changed');
+    await openProject(page, OUTDATED_HOUSE);
+    await captureScreen(page, 'project-link-outdated');
     await openApp(page);
+    await captureWithText(page, 'Old link', 'projects-link-outdated');
     await tapButton(page, 'More for Maple Street');
     await context.setOffline(true);
     await tapButton(page, 'Delete');
