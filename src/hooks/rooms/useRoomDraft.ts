@@ -68,6 +68,7 @@ export function useRoomDraft(contents: ProjectContents, initial: InitialDraft) {
   const roomActions = useRoomActions(contents);
   const createNewDraft = useNewDraftFactory();
   const { project, rooms } = contents;
+  const [initialRooms] = useState(rooms);
 
   const schema = useMemo(
     () =>
@@ -91,7 +92,8 @@ export function useRoomDraft(contents: ProjectContents, initial: InitialDraft) {
   const discardDraft = () => deleteDraft(draft).catch(() => undefined);
 
   async function saveRoom(validRoom: Room) {
-    if (!hasUnsavedChanges) return true;
+    // After a partly failed save, the stored room can differ from an unchanged form.
+    if (!hasUnsavedChanges && rooms === initialRooms) return true;
     if (!(await roomActions.saveRoom(validRoom))) return false;
     await discardDraft();
     playHaptic('success');

@@ -134,6 +134,19 @@ test('saving an unchanged room writes nothing', async () => {
   expect(device.storage.writtenKeys).toEqual([]);
 });
 
+test('saving the original values replaces a change that was partly saved', async () => {
+  const device = await renderProject(buildProject({}, [STUDY]));
+  await pressButton(/^Study,/);
+  await fillFields({ 'Room name': 'Den' });
+  device.storage.remainingWriteCount = 1;
+  await pressButton('Save room');
+  await pressButton('Cancel');
+  device.storage.remainingWriteCount = Infinity;
+  await fillFields({ 'Room name': 'Study' });
+  await pressButton('Save room');
+  expect(getTexts('room-label')).toEqual(['Study']);
+});
+
 test('an untouched editor closes without a question', async () => {
   await openNewRoom();
   await pressButton('Close');
