@@ -82,7 +82,8 @@ export function createEstimateCache(): EstimateCache {
 
     async prepareEstimate({ project, rooms }) {
       const pricingKey = getPricingKey(project);
-      const isCached = entriesByProjectId.get(project.id)?.pricingKey === pricingKey;
+      const entry = entriesByProjectId.get(project.id);
+      const isCached = entry?.pricingKey === pricingKey && entry.rooms === rooms;
       if (isCached || rooms.length <= MAX_IMMEDIATE_ROOM_COUNT) return;
       const estimate = await runInSlices(calculateSlicedEstimate(project, rooms));
       entriesByProjectId.set(project.id, { pricingKey, rooms, estimate });
