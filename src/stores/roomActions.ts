@@ -28,15 +28,14 @@ export function createRoomActions(context: ProjectActionContext) {
   }
 
   /** Runs `writeRoom`, which makes storage hold `roomList`, and then writes the project. */
-  async function changeRoom(current: Project, roomList: RoomList, writeRoom: () => Promise<void>) {
-    const project = markUpdated(current);
-    await markLinkOutdated(context, current);
+  async function changeRoom(project: Project, roomList: RoomList, writeRoom: () => Promise<void>) {
+    await markLinkOutdated(context, project);
     await writeRoom();
     try {
       await writeRoomOrder(project, roomList);
     } catch (error) {
       // The room's change is stored, and the state shows what the next start would.
-      setProject(context, project, roomList);
+      setProject(context, markUpdated(project), roomList);
       throw error;
     }
   }

@@ -1,11 +1,10 @@
+import { RECTANGLE_VERTEX_COUNT } from '@/lib/drawing/templates';
 import { parseThicknessText } from '@/lib/input/thicknessInput';
 import type { DeviceLocale } from '@/types/locale.types';
 import type { WallSide } from '@/types/room.types';
 import type { RoomDraft } from '@/types/roomDraft.types';
 
 import { setWallThickness } from './wallEdits';
-
-const RECTANGLE_SIDES = [0, 1, 2, 3];
 
 export function getDraftWalls({ shapeKind, polygon, rectangleWalls }: RoomDraft): WallSide[] {
   return shapeKind === 'polygon' && polygon ? polygon.walls : rectangleWalls;
@@ -26,7 +25,9 @@ export function listSelectedSides(
   sideIndex: number | null,
 ): number[] {
   if (sideIndex !== null) return [sideIndex];
-  return shapeKind === 'polygon' && polygon ? [...polygon.vertices.keys()] : RECTANGLE_SIDES;
+  const sideCount =
+    shapeKind === 'polygon' && polygon ? polygon.vertices.length : RECTANGLE_VERTEX_COUNT;
+  return Array.from({ length: sideCount }, (_, index) => index);
 }
 
 /** Sets the thickness of the selected sides, or records `entry` as invalid. */

@@ -1,7 +1,7 @@
 import * as z from 'zod';
 
-import { calculateRoomEstimate, combineEstimates, sumEstimates } from '@/lib/estimate/estimate';
 import { calculateFigures, type Figures } from '@/lib/estimate/figures';
+import { calculateSlicedEstimate } from '@/lib/estimate/slicedEstimate';
 import { validatePolygon } from '@/lib/geometry/validation';
 import type { SlicedTask } from '@/lib/slicedTask';
 import { roomSchema, type Room } from '@/types/room.types';
@@ -40,20 +40,20 @@ export function* parseSharePayload(value: unknown): SlicedTask<ParsedPayload> {
 
   const { project, spaceTypes } = payload;
   const roomsById = new Map<string, Room>();
-  let total = sumEstimates([]);
   for (const roomValue of payload.rooms) {
     const room = parseRoom(roomValue);
     if (!room || roomsById.has(room.id)) return { status: 'invalidPayload' };
     roomsById.set(room.id, room);
-    total = combineEstimates(total, 'plus', calculateRoomEstimate(project, room));
     yield roomsById.size / payload.rooms.length;
   }
 
+  const rooms = [...roomsById.values()];
+  const total = yield* calculateSlicedEstimate(project, rooms);
   return {
     status: 'ready',
     estimate: {
       project,
-      rooms: [...roomsById.values()],
+      rooms,
       spaceTypeNamesById: new Map(spaceTypes.map(({ id, name }) => [id, name])),
     },
     figures: calculateFigures(project, total),

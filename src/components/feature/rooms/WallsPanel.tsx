@@ -9,12 +9,10 @@ import { Panel } from '@/components/ui/Panel';
 import type { RoomEditor } from '@/hooks/rooms/useRoomDraft';
 import { calculateEdgeLength, getEdges, getOutline } from '@/lib/geometry/outline';
 import { getWall } from '@/lib/geometry/walls';
-import { getDraftWalls } from '@/lib/rooms/draftWalls';
+import { getDraftWalls, listSelectedSides } from '@/lib/rooms/draftWalls';
 
 import { WallEditor } from './WallEditor';
 import { WallRow } from './WallRow';
-
-const UNMEASURED_RECTANGLE_SIDES = [null, null, null, null];
 
 interface WallsPanelProps {
   editor: RoomEditor;
@@ -29,7 +27,7 @@ export function WallsPanel({ editor, selectedSideIndex, onSelect }: WallsPanelPr
   const walls = getDraftWalls(draft);
   const sideLengthsMm: (number | null)[] = shape
     ? getEdges(getOutline(shape)).map(calculateEdgeLength)
-    : UNMEASURED_RECTANGLE_SIDES;
+    : listSelectedSides(draft, null).map(() => null);
   // Selecting another side would hide the invalid text.
   const isSelectionLocked = draft.invalidThickness !== null;
 
